@@ -1,0 +1,99 @@
+import {getDefaultTitle} from '../domain/getDefaultTitle';
+import type {Draft, ItemContent, ItemDocument} from '../domain/item';
+import type {UnitSystem} from '../domain/length/units';
+import type {EditorParams} from '../navigation/routes';
+import {createId} from '../utils/createId';
+import {readItem} from './item.thunks';
+import {
+  removeRecoveredDrafts,
+  selectProjectItems,
+  selectProjects,
+  selectRecoveredDrafts,
+} from './library.slice';
+import type {AppThunk} from './storeTypes';
+
+/** The state that an editor starts from. */
+export interface EditorSession<Content extends ItemContent> {
+  itemId: string;
+  /** Null until the user chooses a project at the first Save. */
+  projectId: string | null;
+  unitSystem: UnitSystem;
+  /** The saved document, or the empty document of a new item. */
+  baseDocument: ItemDocument<Content>;
+  /** Unsaved work from before a crash or kill. */
+  recoveredDocument: ItemDocument<Content> | null;
+}
+
+/** Loads the item and draft that `params` refers to, or starts a new item from `emptyContent`. */
+export function openEditorSession<Content extends ItemContent>(
+  params: EditorParams,
+  emptyContent: Content,
+): AppThunk<Promise<EditorSession<Content>>> {
+  return async (dispatch, getState, {repository}) => {
+    const itemId = params.itemId ?? createId();
+    const draft = selectRecoveredDrafts(getState()).find(candidate => candidate.itemId === itemId);
+    // The route of an item is chosen by its type, so its content has the type of `emptyContent`.
+    const recoveredDocument = (draft?.document ?? null) as ItemDocument<Content> | null;
+
+    const isSaved = draft ? await repository.hasItem(itemId) : params.itemId !== undefined;
+    if (isSaved) {
+      const {item, document} = await dispatch(readItem(itemId));
+      return {
+        itemId,
+        projectId: item.projectId,
+        unitSystem: draft?.unitSystem ?? item.unitSystem,
+        baseDocument: document as ItemDocument<Content>,
+        recoveredDocument,
+      };
+    }
+
+    const state = getState();
+    const projectId = params.projectId ?? draft?.projectId ?? null;
+    // Without a project, number the title within the one that the project picker lists first.
+    const siblingItems = selectProjectItems(state, projectId ?? selectProjects(state)[0]?.id);
+    return {
+      itemId,
+      projectId,
+      unitSystem: draft?.unitSystem ?? state.settings.defaultUnits,
+      baseDocument: {
+        title: getDefaultTitle(emptyContent.type, siblingItems),
+        photoPath: null,
+        content: emptyContent,
+      },
+      recoveredDocument,
+    };
+  };
+}
+
+/** Deletes the photos and thumbnails that only the closed editor referred to. */
+export function closeEditorSession(itemId: string): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {repository}) => repository.pruneItemMedia(itemId);
+}
+
+/** Moves a picked photo into the item's media directory and returns its path. */
+export function importPhoto(itemId: string, sourceUri: string): AppThunk<Promise<string>> {
+  return (_dispatch, _getState, {repository}) => repository.media.importPhoto(itemId, sourceUri);
+}
+
+export function writeDraft(draft: Omit<Draft, 'updatedAt'>): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {repository}) =>
+    repository.writeDraft({...draft, updatedAt: new Date().toISOString()});
+}
+
+/** Deletes the draft record only, since an open editor's undo history may refer to its photo. */
+export function deleteDraft(itemId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {repository}) => {
+    await repository.deleteDraft(itemId);
+    if (selectRecoveredDrafts(getState()).some(draft => draft.itemId === itemId)) {
+      dispatch(removeRecoveredDrafts([itemId]));
+    }
+  };
+}
+
+/** Deletes a draft whose editor is not open, with the photos that only it referred to. */
+export function discardDraft(itemId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(deleteDraft(itemId));
+    await dispatch(closeEditorSession(itemId));
+  };
+}

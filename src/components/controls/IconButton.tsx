@@ -1,0 +1,45 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {colors} from '../../theme/colors';
+import {radii, shadows, sizes} from '../../theme/metrics';
+import {Touchable} from './Touchable';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  color?: string;
+  /** Draws a white disc behind the icon, for use over a canvas. */
+  isRaised?: boolean;
+  isDisabled?: boolean;
+}
+
+export const IconButton: FC<IconButtonProps> = ({
+  icon: Icon,
+  label,
+  onPress,
+  color = colors.text,
+  isRaised,
+  isDisabled,
+}) => (
+  <Touchable
+    aria-label={label}
+    disabled={isDisabled}
+    onPress={() => onPress()}
+    style={[styles.button, isRaised && styles.raised]}>
+    <Icon size={isRaised ? sizes.smallIcon : sizes.icon} color={color} />
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  raised: {backgroundColor: colors.surface, boxShadow: shadows.control},
+});

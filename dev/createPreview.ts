@@ -1,0 +1,59 @@
+import type {Settings} from '../src/domain/settings';
+import type {AppServices} from '../src/services/AppServices';
+import {BrowserPermissions} from './browser/BrowserPermissions';
+import {BrowserPhotoPicker} from './browser/BrowserPhotoPicker';
+import {canvasViewCapture} from './browser/canvasViewCapture';
+import {DownloadShareSheet} from './browser/DownloadShareSheet';
+import {FaultInjector} from './browser/FaultInjector';
+import {IndexedDbFileSystem} from './browser/IndexedDbFileSystem';
+import {IndexedDbKeyValueStorage} from './browser/IndexedDbKeyValueStorage';
+import {writeSettings} from './sample/writeSettings';
+
+/** The preview's services, and the controls that the panel and the browser tests use. */
+export interface Preview {
+  services: AppServices;
+  permissions: BrowserPermissions;
+  faults: FaultInjector;
+  writeSettings(overrides: Partial<Settings>): Promise<void>;
+  deleteAllData(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    preview?: Preview;
+  }
+}
+
+export async function createPreview(): Promise<Preview> {
+  const faults = new FaultInjector();
+  const permissions = new BrowserPermissions();
+  const keyValueStorage = new IndexedDbKeyValueStorage(faults);
+  const fileSystem = await IndexedDbFileSystem.openDatabase();
+  const countryCode = new Intl.Locale(navigator.language).maximize().region ?? 'GB';
+
+  return {
+    services: {
+      keyValueStorage,
+      fileSystem,
+      permissions,
+      photoPicker: new BrowserPhotoPicker(permissions),
+      viewCapture: canvasViewCapture,
+      shareSheet: new DownloadShareSheet(faults),
+      crashReporter: {capture: error => console.warn(error), enable: () => {}},
+      haptics: {playTick: () => {}},
+      keepAwake: {setEnabled: () => {}},
+      locale: {
+        getUnitSystem: () => (countryCode === 'US' ? 'imperial' : 'metric'),
+        getCountryCode: () => countryCode,
+      },
+      splash: {hide: async () => {}},
+    },
+    permissions,
+    faults,
+    writeSettings: overrides => writeSettings(keyValueStorage, overrides),
+    async deleteAllData() {
+      localStorage.clear();
+      await Promise.all([keyValueStorage.deleteAllRecords(), fileSystem.deleteAllFiles()]);
+    },
+  };
+}

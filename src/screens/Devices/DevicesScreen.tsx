@@ -1,0 +1,9 @@
+import type {FC} from 'react';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+
+export const DevicesScreen: FC = () => (
+  <Screen>
+    <ScreenHeader title="Devices" />
+  </Screen>
+);

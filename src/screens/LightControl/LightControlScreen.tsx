@@ -1,0 +1,9 @@
+import type {FC} from 'react';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+
+export const LightControlScreen: FC = () => (
+  <Screen>
+    <ScreenHeader title="LightControl" />
+  </Screen>
+);

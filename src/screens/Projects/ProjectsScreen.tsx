@@ -1,0 +1,9 @@
+import type {FC} from 'react';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+
+export const ProjectsScreen: FC = () => (
+  <Screen>
+    <ScreenHeader title="Projects" />
+  </Screen>
+);

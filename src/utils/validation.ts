@@ -1,4 +1,4 @@
-import {string, type StringSchema} from 'yup';
+import {object, string, type StringSchema} from 'yup';
 import {LIMITS} from '../domain/limits';
 
 /** Returns a schema that trims its input and limits it to `maxLength` characters. */
@@ -28,3 +28,14 @@ export const itemTitleSchema = createTextSchema(LIMITS.titleLength).required('Gi
 export const readingLabelSchema = createTextSchema(LIMITS.labelLength);
 
 export const noteSchema = createTextSchema(LIMITS.noteLength).required('Type a note.');
+
+export const projectDetailsSchema = object({
+  client: createTextSchema(LIMITS.clientLength),
+  address: createTextSchema(LIMITS.addressLength),
+  notes: createTextSchema(LIMITS.projectNotesLength),
+});
+
+export const businessDetailsSchema = object({
+  businessName: createTextSchema(LIMITS.businessNameLength),
+  businessContact: createTextSchema(LIMITS.businessContactLength),
+});

@@ -1,9 +1,70 @@
-import type {FC} from 'react';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Share from 'lucide-react-native/icons/share';
+import {useCallback, useState, type FC} from 'react';
+import {IconButton} from '../../components/controls/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ProjectDetailsSheet} from '../../components/projects/ProjectDetailsSheet';
+import {ProjectMenuSheet} from '../../components/projects/ProjectMenuSheet';
+import {SheetHost} from '../../components/sheets/SheetHost';
+import {selectProject} from '../../core/library.slice';
+import type {Item} from '../../domain/item';
+import {useAppSelector} from '../../hooks/useAppStore';
+import {ROUTES, type RootScreenProps} from '../../navigation/routes';
+import {colors} from '../../theme/colors';
+import {AddItemSheet} from './AddItemSheet';
+import {ItemGrid} from './ItemGrid';
+import {ItemMenuSheet} from './ItemMenuSheet';
 
-export const ProjectDetailScreen: FC = () => (
-  <Screen>
-    <ScreenHeader title="ProjectDetail" />
-  </Screen>
-);
+type Sheet = {kind: 'addItem' | 'projectMenu' | 'projectDetails'} | {kind: 'itemMenu'; item: Item};
+
+export const ProjectDetailScreen: FC<RootScreenProps<'ProjectDetail'>> = ({navigation, route}) => {
+  const {projectId} = route.params;
+  const project = useAppSelector(state => selectProject(state, projectId));
+  const [sheet, setSheet] = useState<Sheet | null>(null);
+
+  const closeSheet = () => setSheet(null);
+  const closeScreen = () => navigation.goBack();
+  const openItemMenu = useCallback((item: Item) => setSheet({kind: 'itemMenu', item}), []);
+
+  // After its project is deleted, the screen stays mounted until it has been popped.
+  if (!project) {
+    return null;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={project.name} onBackPress={closeScreen}>
+        <IconButton
+          icon={Share}
+          label="Share project"
+          color={colors.textOnDark}
+          onPress={() => navigation.navigate(ROUTES.projectReport, {projectId})}
+        />
+        <IconButton
+          icon={EllipsisVertical}
+          label="Project options"
+          color={colors.textOnDark}
+          onPress={() => setSheet({kind: 'projectMenu'})}
+        />
+      </ScreenHeader>
+      <ItemGrid
+        project={project}
+        onAddPress={() => setSheet({kind: 'addItem'})}
+        onDetailsPress={() => setSheet({kind: 'projectDetails'})}
+        onItemMenuPress={openItemMenu}
+      />
+      {sheet && (
+        <SheetHost onClose={closeSheet}>
+          {sheet.kind === 'addItem' && <AddItemSheet projectId={projectId} onClose={closeSheet} />}
+          {sheet.kind === 'itemMenu' && <ItemMenuSheet item={sheet.item} onClose={closeSheet} />}
+          {sheet.kind === 'projectDetails' && (
+            <ProjectDetailsSheet project={project} onSaved={closeSheet} />
+          )}
+          {sheet.kind === 'projectMenu' && (
+            <ProjectMenuSheet project={project} onClose={closeSheet} onDeleted={closeScreen} />
+          )}
+        </SheetHost>
+      )}
+    </Screen>
+  );
+};

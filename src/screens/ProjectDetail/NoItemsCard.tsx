@@ -1,0 +1,38 @@
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Plus from 'lucide-react-native/icons/plus';
+import type {FC} from 'react';
+import {Button} from '../../components/controls/Button';
+import {ADD_ON_ICONS} from '../../components/layout/addOnIcons';
+import {EmptyStateCard} from '../../components/projects/EmptyStateCard';
+import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
+import type {ItemType} from '../../domain/item';
+
+const FILTERED_TITLES: Record<ItemType, string> = {
+  measurement: 'No measurements',
+  markup: 'No marked-up photos',
+  roomplan: 'No room plans',
+};
+
+interface NoItemsCardProps {
+  /** The filter that matched no item; null if the project is empty. */
+  filteredType: ItemType | null;
+  onAddPress: () => void;
+  onShowAllPress: () => void;
+}
+
+export const NoItemsCard: FC<NoItemsCardProps> = ({filteredType, onAddPress, onShowAllPress}) =>
+  filteredType === null ? (
+    <EmptyStateCard
+      icon={PencilRuler}
+      title="Nothing here yet"
+      message="Everything you measure on this job will be kept here.">
+      <Button label="Add" icon={Plus} onPress={onAddPress} />
+    </EmptyStateCard>
+  ) : (
+    <EmptyStateCard
+      {...ADD_ON_ICONS[ADD_ONS_BY_ITEM_TYPE[filteredType].id]}
+      title={FILTERED_TITLES[filteredType]}
+      message="This project doesn’t have any yet.">
+      <Button label="Show all items" variant="tonal" onPress={onShowAllPress} />
+    </EmptyStateCard>
+  );

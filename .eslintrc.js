@@ -32,7 +32,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   settings: {'import/ignore': ['node_modules']},
-  ignorePatterns: ['android/', 'ios/', 'build/'],
+  ignorePatterns: ['android/', 'ios/', 'build/', 'vendor/'],
   rules: {
     'no-void': 'off',
     'react/react-in-jsx-scope': 'off',

@@ -1,5 +1,6 @@
 import type {Settings} from '../src/domain/settings';
 import type {AppServices} from '../src/services/AppServices';
+import {BleDeviceGateway} from '../src/services/bluetooth/BleDeviceGateway';
 import {BrowserPermissions} from './browser/BrowserPermissions';
 import {BrowserPhotoPicker} from './browser/BrowserPhotoPicker';
 import {canvasViewCapture} from './browser/canvasViewCapture';
@@ -7,6 +8,7 @@ import {DownloadShareSheet} from './browser/DownloadShareSheet';
 import {FaultInjector} from './browser/FaultInjector';
 import {IndexedDbFileSystem} from './browser/IndexedDbFileSystem';
 import {IndexedDbKeyValueStorage} from './browser/IndexedDbKeyValueStorage';
+import {FakeBluetooth} from './fakes/bluetooth/FakeBluetooth';
 import {writeSettings} from './sample/writeSettings';
 
 /** The preview's services, and the controls that the panel and the browser tests use. */
@@ -14,6 +16,7 @@ export interface Preview {
   services: AppServices;
   permissions: BrowserPermissions;
   faults: FaultInjector;
+  bluetooth: FakeBluetooth;
   writeSettings(overrides: Partial<Settings>): Promise<void>;
   deleteAllData(): Promise<void>;
 }
@@ -27,12 +30,14 @@ declare global {
 export async function createPreview(): Promise<Preview> {
   const faults = new FaultInjector();
   const permissions = new BrowserPermissions();
+  const bluetooth = new FakeBluetooth();
   const keyValueStorage = new IndexedDbKeyValueStorage(faults);
   const fileSystem = await IndexedDbFileSystem.openDatabase();
   const countryCode = new Intl.Locale(navigator.language).maximize().region ?? 'GB';
 
   return {
     services: {
+      deviceGateway: new BleDeviceGateway(bluetooth.transport, permissions),
       keyValueStorage,
       fileSystem,
       permissions,
@@ -50,6 +55,7 @@ export async function createPreview(): Promise<Preview> {
     },
     permissions,
     faults,
+    bluetooth,
     writeSettings: overrides => writeSettings(keyValueStorage, overrides),
     async deleteAllData() {
       localStorage.clear();

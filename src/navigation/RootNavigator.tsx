@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {FC} from 'react';
 import {useAppSelector} from '../hooks/useAppStore';
 import {useCrashReporting} from '../hooks/useCrashReporting';
+import {useDeviceSubscription} from '../hooks/useDeviceSubscription';
 import {DevicesScreen} from '../screens/Devices/DevicesScreen';
 import {ExportScreen} from '../screens/Export/ExportScreen';
 import {LightControlScreen} from '../screens/LightControl/LightControlScreen';
@@ -21,6 +22,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export const RootNavigator: FC = () => {
   const isOnboardingComplete = useAppSelector(state => state.settings.onboardingComplete);
   useCrashReporting();
+  useDeviceSubscription();
 
   return (
     <NavigationContainer>

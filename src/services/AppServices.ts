@@ -1,6 +1,7 @@
 import type {View} from 'react-native';
 import type {Size} from '../domain/geometry/point';
 import type {UnitSystem} from '../domain/length/units';
+import type {DeviceGateway} from './bluetooth/DeviceGateway';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
@@ -89,6 +90,7 @@ export interface Splash {
 
 /** Everything that the app needs from the platform. Each entry point passes its own implementations. */
 export interface AppServices {
+  deviceGateway: DeviceGateway;
   keyValueStorage: KeyValueStorage;
   fileSystem: FileSystem;
   photoPicker: PhotoPicker;

@@ -1,4 +1,6 @@
+import {FakeBluetooth} from '../../dev/fakes/bluetooth/FakeBluetooth';
 import {FakePermissions} from '../../dev/fakes/FakePermissions';
+import {BleDeviceGateway} from '../../src/services/bluetooth/BleDeviceGateway';
 import {FakeCrashReporter} from '../fakes/FakeCrashReporter';
 import {InMemoryFileSystem} from '../fakes/InMemoryFileSystem';
 import {InMemoryKeyValueStorage} from '../fakes/InMemoryKeyValueStorage';
@@ -12,7 +14,10 @@ const CAPTURED_IMAGES = {
 /** Returns AppServices made of fakes, with the fakes' controls as extra properties. */
 export function createTestServices() {
   const permissions = new FakePermissions();
+  const bluetooth = new FakeBluetooth();
   return {
+    bluetooth,
+    deviceGateway: new BleDeviceGateway(bluetooth.transport, permissions),
     keyValueStorage: new InMemoryKeyValueStorage(),
     fileSystem: new InMemoryFileSystem(),
     permissions,

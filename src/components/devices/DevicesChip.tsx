@@ -1,0 +1,17 @@
+import type {FC} from 'react';
+import {selectBluetoothAvailability, selectDevices} from '../../core/devices.slice';
+import {useAppSelector} from '../../hooks/useAppStore';
+import {summarizeDevices} from './connectionSummary';
+import {StatusChip, type ChipBackdrop} from './StatusChip';
+
+interface DevicesChipProps {
+  /** What the chip is drawn on. */
+  backdrop: ChipBackdrop;
+}
+
+/** Shows the connection state of all devices, and opens Devices. */
+export const DevicesChip: FC<DevicesChipProps> = ({backdrop}) => {
+  const devices = useAppSelector(selectDevices);
+  const availability = useAppSelector(selectBluetoothAvailability);
+  return <StatusChip summary={summarizeDevices(devices, availability)} backdrop={backdrop} />;
+};

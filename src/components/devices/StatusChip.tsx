@@ -1,0 +1,73 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ROUTES} from '../../navigation/routes';
+import {colors} from '../../theme/colors';
+import {radii, sizes, spacing} from '../../theme/metrics';
+import {Touchable} from '../controls/Touchable';
+import {AppText} from '../text/AppText';
+import type {ConnectionSummary} from './connectionSummary';
+
+const BACKDROP_COLORS = {
+  dark: {
+    background: colors.fillOnDark,
+    label: colors.textOnDark,
+    success: colors.successOnDark,
+    warning: colors.accent,
+    danger: colors.accent,
+  },
+  surface: {
+    background: colors.background,
+    label: colors.text,
+    success: colors.success,
+    warning: colors.warning,
+    danger: colors.danger,
+  },
+};
+
+export type ChipBackdrop = keyof typeof BACKDROP_COLORS;
+
+interface StatusChipProps {
+  summary: ConnectionSummary;
+  backdrop: ChipBackdrop;
+}
+
+/** Shows a connection state, and opens Devices above the current screen. */
+export const StatusChip: FC<StatusChipProps> = ({summary: {label, tone}, backdrop}) => {
+  const navigation = useAppNavigation();
+  const palette = BACKDROP_COLORS[backdrop];
+  return (
+    <Touchable
+      aria-label={`Devices: ${label}`}
+      onPress={() => navigation.navigate(ROUTES.devices)}
+      style={[styles.chip, {backgroundColor: palette.background}]}>
+      {tone === 'neutral' ? (
+        <View>
+          <Bluetooth size={16} color={palette.label} />
+        </View>
+      ) : (
+        <View style={[styles.dot, {backgroundColor: palette[tone]}]} />
+      )}
+      <AppText variant="captionMedium" color={palette.label} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 6,
+    height: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: 168,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+  },
+  dot: {width: 8, height: 8, borderRadius: radii.pill},
+  label: {flexShrink: 1},
+});

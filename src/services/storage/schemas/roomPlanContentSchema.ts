@@ -1,5 +1,9 @@
 import * as v from 'valibot';
-import {OPENING_KINDS} from '../../../domain/roomPlan/roomPlanContent';
+import {
+  DOOR_HINGES,
+  OPENING_KINDS,
+  SWING_DIRECTIONS,
+} from '../../../domain/roomPlan/roomPlanContent';
 import {quantityInputsSchema} from './quantityInputsSchema';
 import {
   millimetresSchema,
@@ -26,6 +30,9 @@ const openingSchema = v.object({
   offsetMm: millimetresSchema,
   entryUnitSystem: v.nullable(unitSystemSchema),
   height: v.optional(storedLengthSchema),
+  swing: v.optional(
+    v.object({hinge: v.picklist(DOOR_HINGES), direction: v.picklist(SWING_DIRECTIONS)}),
+  ),
 });
 
 export const roomPlanContentSchema = v.object({

@@ -20,12 +20,18 @@ interface PdfContent {
   pages: {jpegBase64: string; searchLines: SearchLine[]}[];
 }
 
+function getBaseLetter(character: string): string {
+  const letter = removeAccents(character);
+  // removeAccents maps some capitals, such as "Ł", to lower case.
+  return character === character.toLowerCase() ? letter : letter.toUpperCase();
+}
+
 /** Replaces the characters outside `codePoints`, on which pdf-lib throws. */
 function restrictCharacters(text: string, codePoints: ReadonlySet<number>): string {
   const isEncodable = (candidate: string) =>
     [...candidate].every(character => codePoints.has(character.charCodeAt(0)));
-  return [...text.replace(/≈/g, 'approx.')]
-    .map(character => [character, removeAccents(character)].find(isEncodable) ?? ' ')
+  return [...text.normalize('NFC').replace(/≈/g, 'approx.')]
+    .map(character => [character, getBaseLetter(character)].find(isEncodable) ?? ' ')
     .join('');
 }
 

@@ -2,9 +2,9 @@
 const MAX_PART_BYTES = 110;
 const FALLBACK_NAME = 'Chalkline';
 
-const SEPARATOR_PATTERN = /[/\\:|]/g;
+const SEPARATOR_PATTERN = /[/\\|]/g;
 // Reserved by file systems or file URIs, control characters, lone surrogates and bidirectional overrides.
-const RESERVED_PATTERN = /[*?"<>#%\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
+const RESERVED_PATTERN = /[:*?"<>#%\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
 
 /** Returns the UTF-8 length of `text` in the decomposed form in which iOS passes file names. */
 function getByteLength(text: string): number {

@@ -5,25 +5,25 @@ import type {MeasurementContent} from '../../../domain/measurement/measurementCo
 import {READING_SOURCE_NAMES} from '../../../services/export/readingSourceNames';
 import {createFiguresBlock} from '../blocks/createFiguresBlock';
 import {createPhotoBlock} from '../blocks/createPhotoBlock';
-import {createTableBlock, type TableColumn} from '../blocks/createTableBlock';
+import {createTableBlock, type TableCell, type TableColumn} from '../blocks/createTableBlock';
 import type {PageContent, PageContext} from '../page/pageTypes';
 
 const COLUMNS: TableColumn[] = [
   {title: 'No.', widthPt: 24},
-  {title: 'Label'},
-  {title: 'Source', widthPt: 48},
   {title: 'Length', widthPt: 84, align: 'right'},
+  {title: 'Label'},
+  {title: 'Source', widthPt: 48, align: 'right'},
 ];
 
 export function getMeasurementBlocks(
   {content: {readings}, photoPath}: ItemDocument<MeasurementContent>,
   context: PageContext,
 ): PageContent {
-  const rows = readings.map((reading, index) => [
+  const rows = readings.map((reading, index): TableCell[] => [
     String(index + 1),
+    {text: formatLength(reading.valueMm, context.unit), emphasis: 'strong'},
     reading.label ?? '',
-    READING_SOURCE_NAMES[reading.source],
-    {text: formatLength(reading.valueMm, context.unit), emphasis: 'strong' as const},
+    {text: READING_SOURCE_NAMES[reading.source], emphasis: 'muted'},
   ]);
   return {
     blocks: [

@@ -1,9 +1,14 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useState, type FC} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {colors} from '../../../theme/colors';
-import {radii, shadows, spacing} from '../../../theme/metrics';
+import {shadows, spacing} from '../../../theme/metrics';
+import {clampNumber} from '../../../utils/clampNumber';
+import {IconButton} from '../../controls/IconButton';
 import {ExportPage} from '../page/ExportPage';
 import type {NumberedPage} from '../page/pageTypes';
+import {MAX_PANEL_HEIGHT, PreviewPanel} from './PreviewPanel';
+import {ZoomedPage} from './ZoomedPage';
 
 const PAGE_GAP = spacing.md;
 
@@ -14,15 +19,16 @@ interface PagePreviewProps {
 /** The pages side by side, as large as the sheet allows. The edge of the next page stays in view. */
 export const PagePreview: FC<PagePreviewProps> = ({pages}) => {
   const panelWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const [panelHeight, setPanelHeight] = useState(MAX_PANEL_HEIGHT);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isZoomed, setIsZoomed] = useState(false);
+
   const aspectRatio = pages[0].paper.widthPt / pages[0].paper.heightPt;
-  const maxPanelHeight = (panelWidth - 2 * (spacing.xl + PAGE_GAP)) / aspectRatio + 2 * PAGE_GAP;
-  const [panelHeight, setPanelHeight] = useState(maxPanelHeight);
-  const pageWidth = (panelHeight - 2 * PAGE_GAP) * aspectRatio;
+  const pageWidth = Math.min((panelHeight - 2 * PAGE_GAP) * aspectRatio, panelWidth - 4 * PAGE_GAP);
+  const pageInterval = pageWidth + PAGE_GAP;
 
   return (
-    <View
-      onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
-      style={[styles.panel, {height: maxPanelHeight}]}>
+    <PreviewPanel onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}>
       <FlatList
         horizontal
         role="group"
@@ -38,21 +44,29 @@ export const PagePreview: FC<PagePreviewProps> = ({pages}) => {
         initialNumToRender={2}
         maxToRenderPerBatch={1}
         windowSize={3}
-        snapToInterval={pageWidth + PAGE_GAP}
+        snapToInterval={pageInterval}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{paddingHorizontal: (panelWidth - pageWidth - PAGE_GAP) / 2}}
+        onScroll={event =>
+          setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageInterval))
+        }
+        contentContainerStyle={[styles.pages, {paddingHorizontal: (panelWidth - pageInterval) / 2}]}
       />
-    </View>
+      {isZoomed && <ZoomedPage page={pages[clampNumber(pageIndex, 0, pages.length - 1)]} />}
+      <View style={styles.zoomButton}>
+        <IconButton
+          isRaised
+          icon={isZoomed ? ZoomOut : ZoomIn}
+          label={isZoomed ? 'Zoom out' : 'Zoom in'}
+          onPress={() => setIsZoomed(!isZoomed)}
+        />
+      </View>
+    </PreviewPanel>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: {
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderRadius: radii.panel,
-    backgroundColor: colors.background,
-  },
-  page: {marginVertical: PAGE_GAP, marginHorizontal: PAGE_GAP / 2, boxShadow: shadows.control},
+  pages: {alignItems: 'center'},
+  page: {marginHorizontal: PAGE_GAP / 2, boxShadow: shadows.control},
+  zoomButton: {position: 'absolute', left: spacing.sm, bottom: spacing.sm},
 });

@@ -1,13 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getExportFileName} from '../../../services/export/getExportFileName';
 import {colors} from '../../../theme/colors';
 import {sizes} from '../../../theme/metrics';
 import {Button} from '../../controls/Button';
 import {Banner} from '../../layout/Banner';
 import {AppText} from '../../text/AppText';
 import {ExportProgress} from './ExportProgress';
-import {EXPORT_FORMATS, getRequestFileName, type ExportRequest} from './exportRequest';
+import {EXPORT_FORMATS, type ExportRequest} from './exportRequest';
 import {useExportSharing} from './useExportSharing';
 
 interface ShareControlsProps {
@@ -41,7 +42,7 @@ export const ShareControls: FC<ShareControlsProps> = ({request}) => {
               color={colors.textSecondary}
               numberOfLines={2}
               style={styles.fileName}>
-              {getRequestFileName(request)}
+              {getExportFileName(request.nameParts, request.format)}
             </AppText>
           )}
         </View>

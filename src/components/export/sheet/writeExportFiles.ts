@@ -1,4 +1,5 @@
 import type {FileSystem, ImageFormat} from '../../../services/AppServices';
+import {buildCsv} from '../../../services/export/buildCsv';
 import {buildPdf} from '../../../services/export/buildPdf';
 import {getExportFileName} from '../../../services/export/getExportFileName';
 import {getSearchLines} from '../page/getSearchLines';
@@ -61,7 +62,7 @@ export async function writeExportFiles(
       return [
         await dependencies.fileSystem.writeCacheFile(
           getExportFileName(request.nameParts, 'csv'),
-          request.text,
+          buildCsv(request.rows),
           'utf8',
         ),
       ];

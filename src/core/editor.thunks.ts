@@ -10,6 +10,7 @@ import {
   selectProjects,
   selectRecoveredDrafts,
 } from './library.slice';
+import type {RootState} from './rootReducer';
 import type {AppThunk} from './storeTypes';
 
 /** The state that an editor starts from. */
@@ -17,11 +18,25 @@ export interface EditorSession<Content extends ItemContent> {
   itemId: string;
   /** Null until the user chooses a project at the first Save. */
   projectId: string | null;
+  /** True if the item has never been saved. */
+  isNew: boolean;
   unitSystem: UnitSystem;
   /** The saved document, or the empty document of a new item. */
   baseDocument: ItemDocument<Content>;
-  /** Unsaved work from before a crash or kill. */
-  recoveredDocument: ItemDocument<Content> | null;
+  /** The recovered draft's document if there is one, otherwise `baseDocument`. */
+  initialDocument: ItemDocument<Content>;
+  /** True if the user has yet to choose between resuming and discarding a recovered draft. */
+  shouldConfirmDraft: boolean;
+}
+
+function createEmptyDocument(
+  state: RootState,
+  projectId: string | null,
+  content: ItemContent,
+): ItemDocument {
+  // Without a project, number the title within the one that the project picker lists first.
+  const siblingItems = selectProjectItems(state, projectId ?? selectProjects(state)[0]?.id);
+  return {title: getDefaultTitle(content.type, siblingItems), photoPath: null, content};
 }
 
 /** Loads the item and draft that `params` refers to, or starts a new item from `emptyContent`. */
@@ -32,35 +47,21 @@ export function openEditorSession<Content extends ItemContent>(
   return async (dispatch, getState, {repository}) => {
     const itemId = params.itemId ?? createId();
     const draft = selectRecoveredDrafts(getState()).find(candidate => candidate.itemId === itemId);
-    // The route of an item is chosen by its type, so its content has the type of `emptyContent`.
-    const recoveredDocument = (draft?.document ?? null) as ItemDocument<Content> | null;
+    const isNew = draft ? !(await repository.hasItem(itemId)) : params.itemId === undefined;
+    const saved = isNew ? null : await dispatch(readItem(itemId));
+    const projectId = saved?.item.projectId ?? draft?.projectId ?? params.projectId ?? null;
+    const baseDocument =
+      saved?.document ?? createEmptyDocument(getState(), projectId, emptyContent);
 
-    const isSaved = draft ? await repository.hasItem(itemId) : params.itemId !== undefined;
-    if (isSaved) {
-      const {item, document} = await dispatch(readItem(itemId));
-      return {
-        itemId,
-        projectId: item.projectId,
-        unitSystem: draft?.unitSystem ?? item.unitSystem,
-        baseDocument: document as ItemDocument<Content>,
-        recoveredDocument,
-      };
-    }
-
-    const state = getState();
-    const projectId = params.projectId ?? draft?.projectId ?? null;
-    // Without a project, number the title within the one that the project picker lists first.
-    const siblingItems = selectProjectItems(state, projectId ?? selectProjects(state)[0]?.id);
     return {
       itemId,
       projectId,
-      unitSystem: draft?.unitSystem ?? state.settings.defaultUnits,
-      baseDocument: {
-        title: getDefaultTitle(emptyContent.type, siblingItems),
-        photoPath: null,
-        content: emptyContent,
-      },
-      recoveredDocument,
+      isNew,
+      unitSystem: draft?.unitSystem ?? saved?.item.unitSystem ?? getState().settings.defaultUnits,
+      // An item's route is chosen by its type, so its content has the type of `emptyContent`.
+      baseDocument: baseDocument as ItemDocument<Content>,
+      initialDocument: (draft?.document ?? baseDocument) as ItemDocument<Content>,
+      shouldConfirmDraft: draft !== undefined && !params.shouldResumeDraft,
     };
   };
 }

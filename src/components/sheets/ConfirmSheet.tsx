@@ -1,9 +1,7 @@
 import type {FC} from 'react';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {colors} from '../../theme/colors';
 import {Button} from '../controls/Button';
-import {AppText} from '../text/AppText';
-import {SheetBody} from './SheetBody';
+import {QuestionSheet} from './QuestionSheet';
 import {WriteFailureBanner} from './WriteFailureBanner';
 
 interface ConfirmSheetProps {
@@ -26,16 +24,10 @@ export const ConfirmSheet: FC<ConfirmSheetProps> = ({
 }) => {
   const {runAction, isPending, hasFailed} = useAsyncAction(onConfirm);
   return (
-    <SheetBody
-      title={title}
-      footer={
-        <>
-          <Button label={confirmLabel} variant="danger" isBusy={isPending} onPress={runAction} />
-          <Button label="Cancel" variant="tonal" onPress={onCancel} />
-        </>
-      }>
-      <AppText color={colors.textSecondary}>{message}</AppText>
+    <QuestionSheet title={title} message={message}>
       {hasFailed && <WriteFailureBanner />}
-    </SheetBody>
+      <Button label={confirmLabel} variant="danger" isBusy={isPending} onPress={runAction} />
+      <Button label="Cancel" variant="tonal" onPress={onCancel} />
+    </QuestionSheet>
   );
 };

@@ -9,7 +9,7 @@ import {SheetContext} from './SheetContext';
 
 interface SheetBodyProps {
   title: string;
-  /** A control between the title and the Close button. */
+  /** A control that takes the place of the Close button. */
   headerAccessory?: ReactNode;
   /** Makes the host ask before it closes. */
   hasUnsavedInput?: boolean;
@@ -40,8 +40,14 @@ export const SheetBody: FC<SheetBodyProps> = ({
     <>
       <View style={styles.header}>
         <SectionHeader title={title}>
-          {headerAccessory}
-          <IconButton icon={X} label="Close" color={colors.textSecondary} onPress={requestClose} />
+          {headerAccessory ?? (
+            <IconButton
+              icon={X}
+              label="Close"
+              color={colors.textSecondary}
+              onPress={requestClose}
+            />
+          )}
         </SectionHeader>
       </View>
       {isScrollable ? (
@@ -60,7 +66,7 @@ export const SheetBody: FC<SheetBodyProps> = ({
 };
 
 const styles = StyleSheet.create({
-  header: {paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingBottom: spacing.xs},
+  header: {paddingLeft: spacing.lg, paddingRight: spacing.md, paddingBottom: spacing.xs},
   content: {gap: spacing.sm, paddingHorizontal: spacing.lg},
   staticContent: {flexShrink: 1},
   footer: {paddingTop: spacing.md},

@@ -1,17 +1,93 @@
 import type {LengthUnit} from '../../domain/length/units';
-import type {RoomPlanContent} from '../../domain/roomPlan/roomPlanContent';
-import {getLengthCells, type CsvMeasure} from './csvRow';
+import {getRoomFigures, type RoomFigures} from '../../domain/roomPlan/getRoomFigures';
+import {getWallName} from '../../domain/roomPlan/getWallName';
+import {getWallOpenings} from '../../domain/roomPlan/openings';
+import type {OpeningKind, RoomPlanContent} from '../../domain/roomPlan/roomPlanContent';
+import {getAreaCells, getLengthCells, type CsvMeasure} from './csvRow';
 import {READING_SOURCE_NAMES} from './readingSourceNames';
 
-export function getRoomMeasures({walls}: RoomPlanContent, unit: LengthUnit): CsvMeasure[] {
-  return walls.flatMap(({lengthMm, readingSource}, index) =>
-    lengthMm === null || readingSource === null
+const OPENING_NAMES: Record<OpeningKind, string> = {door: 'Door', window: 'Window'};
+const EMPTY_VALUE_CELLS = {value: '', unit: ''};
+
+function getCalculationSource(isEstimate: boolean): string {
+  return isEstimate ? 'Estimated' : 'Calculated';
+}
+
+function getFigureMeasures(figures: RoomFigures | null, unit: LengthUnit): CsvMeasure[] {
+  if (!figures) {
+    return [{measure: 'Floor area', label: '', ...EMPTY_VALUE_CELLS, source: 'Unfinished'}];
+  }
+  const source = getCalculationSource(figures.isEstimate);
+  return [
+    {measure: 'Floor area', label: '', ...getAreaCells(figures.areaMm2, unit), source},
+    {measure: 'Perimeter', label: '', ...getLengthCells(figures.perimeterMm, unit), source},
+  ];
+}
+
+function getWallMeasures(
+  {walls}: RoomPlanContent,
+  figures: RoomFigures | null,
+  unit: LengthUnit,
+): CsvMeasure[] {
+  return walls.map(({lengthMm, readingSource}, wallIndex) => {
+    const names = {measure: 'Wall length', label: `Wall ${getWallName(wallIndex)}`};
+    if (lengthMm !== null && readingSource !== null) {
+      return {
+        ...names,
+        ...getLengthCells(lengthMm, unit),
+        source: READING_SOURCE_NAMES[readingSource],
+      };
+    }
+    if (!figures) {
+      return {...names, ...EMPTY_VALUE_CELLS, source: 'Not measured'};
+    }
+    const solvedLength = figures.wallLengths[wallIndex];
+    return {
+      ...names,
+      ...getLengthCells(solvedLength.lengthMm, unit),
+      source: getCalculationSource(solvedLength.basis === 'estimated'),
+    };
+  });
+}
+
+/** Returns a measure for each defined length. Openings and heights do not store their source. */
+function getEnteredMeasures(
+  lengthsMmByMeasure: Record<string, number | undefined>,
+  label: string,
+  unit: LengthUnit,
+): CsvMeasure[] {
+  return Object.entries(lengthsMmByMeasure).flatMap(([measure, valueMm]) =>
+    valueMm === undefined
       ? []
-      : {
-          measure: 'Wall length',
-          label: String(index + 1),
-          ...getLengthCells(lengthMm, unit),
-          source: READING_SOURCE_NAMES[readingSource],
-        },
+      : {measure, label, ...getLengthCells(valueMm, unit), source: 'Measured'},
   );
+}
+
+function getOpeningMeasures({walls, openings}: RoomPlanContent, unit: LengthUnit): CsvMeasure[] {
+  return walls.flatMap((wall, wallIndex) =>
+    getWallOpenings(openings, wall.id).flatMap((opening, openingIndex) => {
+      const name = OPENING_NAMES[opening.kind];
+      const lengthsMmByMeasure = {
+        [`${name} width`]: opening.widthMm,
+        [`${name} height`]: opening.height?.valueMm,
+        [`${name} offset`]: opening.offsetMm,
+      };
+      return getEnteredMeasures(
+        lengthsMmByMeasure,
+        `Wall ${getWallName(wallIndex)} opening ${openingIndex + 1}`,
+        unit,
+      );
+    }),
+  );
+}
+
+export function getRoomMeasures(content: RoomPlanContent, unit: LengthUnit): CsvMeasure[] {
+  const figures = getRoomFigures(content);
+  const ceilingHeightMm = content.quantityInputs?.ceilingHeight?.valueMm;
+  return [
+    ...getFigureMeasures(figures, unit),
+    ...getEnteredMeasures({'Ceiling height': ceilingHeightMm}, '', unit),
+    ...getWallMeasures(content, figures, unit),
+    ...getOpeningMeasures(content, unit),
+  ];
 }

@@ -36,6 +36,7 @@ export const SheetScreen: FC<SheetScreenProps> = ({children}) => {
   };
 
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .onUpdate(({translationY}) => offset.set(Math.max(0, translationY)))
     .onEnd(({translationY}) => {
       if (translationY > CLOSE_DISTANCE_PT) {

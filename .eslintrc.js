@@ -106,6 +106,11 @@ module.exports = {
       rules: {'@typescript-eslint/no-restricted-imports': 'off'},
     },
     {
+      // Wire protocols use checksums and flag bits.
+      files: ['src/services/bluetooth/**', 'dev/fakes/bluetooth/**'],
+      rules: {'no-bitwise': 'off'},
+    },
+    {
       files: ['src/domain/**/*.ts'],
       rules: {
         '@typescript-eslint/no-restricted-imports': [

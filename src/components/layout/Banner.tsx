@@ -11,7 +11,7 @@ interface BannerProps {
   tone: Tone;
   message: string;
   icon?: LucideIcon;
-  action?: {label: string; onPress: () => void};
+  action?: {label: string; accessibilityLabel?: string; onPress: () => void};
   style?: StyleProp<ViewStyle>;
 }
 

@@ -22,6 +22,7 @@ export const LiveValue: FC<LiveValueProps> = ({valueMm, lengthUnit}) => {
   const {width: windowWidth} = useWindowDimensions();
   const {isShort} = useScreenSizeClass();
   const fontSize = Math.min(textVariants.display.fontSize, windowWidth / MAX_VALUE_WIDTH_EM);
+  const lineHeight = fontSize * 1.25;
   const text = formatLength(valueMm, lengthUnit);
   const [numberText, unitText] = isMetricUnit(lengthUnit) ? text.split(' ') : [text];
 
@@ -32,12 +33,12 @@ export const LiveValue: FC<LiveValueProps> = ({valueMm, lengthUnit}) => {
         role="status"
         aria-label={`Current reading: ${text}`}
         aria-live="polite"
-        style={styles.row}>
+        style={[styles.row, {height: lineHeight}]}>
         <LengthText
           variant="display"
           color={colors.textOnDark}
           allowFontScaling={false}
-          style={{fontSize, lineHeight: fontSize * 1.25}}>
+          style={{fontSize, lineHeight}}>
           {numberText}
         </LengthText>
         {unitText !== undefined && (

@@ -20,17 +20,21 @@ interface ReadingListProps {
   onOpenSheet: (sheet: MeasurementSheetState) => void;
 }
 
-/** Scrolls to the end when it opens and when a reading is added. */
+/** Scrolls to the active reading when a reading is added or the list is resized. */
 export const ReadingList: FC<ReadingListProps> = ({readings, activeReadingId, ...rowProps}) => {
   const listRef = useRef<FlatList<Reading>>(null);
   const rowCountRef = useRef(0);
 
+  const scrollToActiveRow = () =>
+    listRef.current?.scrollToIndex({
+      index: readings.findIndex(({id}) => id === activeReadingId),
+      viewPosition: 1,
+      animated: false,
+    });
+
   const handleContentSizeChange = () => {
     if (readings.length > rowCountRef.current) {
-      listRef.current?.scrollToOffset({
-        offset: readings.length * READING_ROW_HEIGHT,
-        animated: false,
-      });
+      scrollToActiveRow();
     }
     rowCountRef.current = readings.length;
   };
@@ -50,6 +54,7 @@ export const ReadingList: FC<ReadingListProps> = ({readings, activeReadingId, ..
       getItemLayout={getRowLayout}
       initialNumToRender={6}
       windowSize={3}
+      onLayout={scrollToActiveRow}
       onContentSizeChange={handleContentSizeChange}
     />
   );

@@ -3,7 +3,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeInDown} from 'react-native-reanimated';
+import Animated, {FadeInLeft} from 'react-native-reanimated';
 import {IconButton} from '../../components/controls/IconButton';
 import {Touchable} from '../../components/controls/Touchable';
 import {AppText} from '../../components/text/AppText';
@@ -17,7 +17,7 @@ import type {MeasurementSheetState} from './useMeasurementEditor';
 
 export const READING_ROW_HEIGHT = 54;
 
-const ENTRANCE = FadeInDown.duration(160);
+const ENTRANCE = FadeInLeft.duration(160);
 
 const SOURCE_ICONS = {
   laser: <Bluetooth size={16} color={colors.textSecondary} />,

@@ -19,7 +19,7 @@ import {PhotoButton} from './PhotoButton';
 import {ReadingList} from './ReadingList';
 import type {MeasurementEditorState} from './useMeasurementEditor';
 
-const EMPTY_MESSAGE = 'Shoot with your laser, or type what the tape says.';
+const EMPTY_MESSAGE = 'Shoot with your laser or type a length.';
 
 interface ReadingsCardProps {
   editor: MeasurementEditorState;

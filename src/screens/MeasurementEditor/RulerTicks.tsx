@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {colors} from '../../theme/colors';
 
@@ -18,9 +19,11 @@ export const RulerTicks = memo<RulerTicksProps>(({width}) => {
   });
 
   return (
-    <Svg width={width} height={48}>
-      <Path d={ticks.join('')} stroke={colors.textOnDark} strokeOpacity={0.55} />
-      <Path d={`M${centerX} ${TICK_TOP_PT}v24`} stroke={colors.accent} strokeWidth={3} />
-    </Svg>
+    <View>
+      <Svg width={width} height={48}>
+        <Path d={ticks.join('')} stroke={colors.textOnDark} strokeOpacity={0.55} />
+        <Path d={`M${centerX} ${TICK_TOP_PT}v24`} stroke={colors.accent} strokeWidth={3} />
+      </Svg>
+    </View>
   );
 });

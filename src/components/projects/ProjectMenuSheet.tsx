@@ -20,17 +20,25 @@ function describeDeletion(itemCount: number): string {
     : `Its ${formatCount(itemCount, 'item')} and any photos will be deleted too. This can’t be undone.`;
 }
 
+export type ProjectMenuStep = 'menu' | 'rename' | 'details' | 'delete';
+
 interface ProjectMenuSheetProps {
   project: Project;
+  initialStep?: ProjectMenuStep;
   onClose: () => void;
   onDeleted?: () => void;
 }
 
 /** A project's menu, and the sheets that it leads to. */
-export const ProjectMenuSheet: FC<ProjectMenuSheetProps> = ({project, onClose, onDeleted}) => {
+export const ProjectMenuSheet: FC<ProjectMenuSheetProps> = ({
+  project,
+  initialStep = 'menu',
+  onClose,
+  onDeleted,
+}) => {
   const dispatch = useAppDispatch();
   const itemCount = useAppSelector(state => selectProjectItems(state, project.id).length);
-  const [step, setStep] = useState<'menu' | 'rename' | 'details' | 'delete'>('menu');
+  const [step, setStep] = useState(initialStep);
 
   const handleRename = async (name: string) => {
     await dispatch(updateProject(project.id, {name}));

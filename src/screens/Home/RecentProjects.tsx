@@ -1,3 +1,4 @@
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import {Fragment, type FC} from 'react';
 import {StyleSheet} from 'react-native';
@@ -5,7 +6,8 @@ import {Button} from '../../components/controls/Button';
 import {Card} from '../../components/layout/Card';
 import {Divider} from '../../components/layout/Divider';
 import {SectionHeader} from '../../components/layout/SectionHeader';
-import {NoProjectsCard} from '../../components/projects/NoProjectsCard';
+import {EmptyStateCard} from '../../components/projects/EmptyStateCard';
+import {NO_PROJECTS_TEXT} from '../../components/projects/noProjectsText';
 import {ProjectRow} from '../../components/projects/ProjectRow';
 import {selectProjects} from '../../core/library.slice';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -26,7 +28,11 @@ export const RecentProjects: FC<RecentProjectsProps> = ({onCreatePress}) => {
   const projects = useAppSelector(selectProjects);
 
   if (projects.length === 0) {
-    return <NoProjectsCard onCreatePress={onCreatePress} />;
+    return (
+      <EmptyStateCard icon={FolderPlus} {...NO_PROJECTS_TEXT}>
+        <Button label="Create your first project" onPress={onCreatePress} />
+      </EmptyStateCard>
+    );
   }
   return (
     <Card style={styles.card}>

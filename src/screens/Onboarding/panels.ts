@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {AddOnSwitches} from '../../components/addOns/AddOnSwitches';
-import {DefaultUnitsControl} from '../../components/controls/DefaultUnitsControl';
-import {AddOnsIllustration} from './illustrations/AddOnsIllustration';
-import {DevicesIllustration} from './illustrations/DevicesIllustration';
-import {ProjectsIllustration} from './illustrations/ProjectsIllustration';
+import {ItemsIllustration} from '../../components/illustrations/ItemsIllustration';
+import {LaserIllustration} from '../../components/illustrations/LaserIllustration';
+import {EnabledAddOnsIllustration} from './EnabledAddOnsIllustration';
+import {UnitSystemField} from './UnitSystemField';
 
 interface Panel {
   routeName: string;
@@ -20,21 +20,20 @@ export const PANELS: readonly Panel[] = [
     title: 'Every job in one place',
     message:
       'Keep a site’s measurements, photos and room plans together in a project. No account, no signal needed.',
-    Illustration: ProjectsIllustration,
+    Illustration: ItemsIllustration,
   },
   {
     routeName: 'AddOnsPanel',
     title: 'Pick your add-ons',
     message: 'Change them later in Settings.',
-    Illustration: AddOnsIllustration,
+    Illustration: EnabledAddOnsIllustration,
     Controls: AddOnSwitches,
   },
   {
     routeName: 'DevicesPanel',
     title: 'Laser or tape',
-    message:
-      'Connect a Bluetooth laser or work light from Devices, or just type sizes in. Which units do you work in?',
-    Illustration: DevicesIllustration,
-    Controls: DefaultUnitsControl,
+    message: 'Connect a Bluetooth laser or work light from Devices. No laser? Just type sizes in.',
+    Illustration: LaserIllustration,
+    Controls: UnitSystemField,
   },
 ];

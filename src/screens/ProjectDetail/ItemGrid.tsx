@@ -11,7 +11,7 @@ import type {Project} from '../../domain/project';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {spacing} from '../../theme/metrics';
 import {ItemCard} from './ItemCard';
-import {NoItemsCard} from './NoItemsCard';
+import {NoItemsState} from './NoItemsState';
 import {ProjectDetailsCard} from './ProjectDetailsCard';
 import {ProjectFigures} from './ProjectFigures';
 import {TypeFilter} from './TypeFilter';
@@ -64,7 +64,7 @@ export const ItemGrid: FC<ItemGridProps> = ({
         }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          <NoItemsCard
+          <NoItemsState
             filteredType={hasItems ? selectedType : null}
             onAddPress={handleAddPress}
             onShowAllPress={() => setSelectedType(null)}
@@ -74,7 +74,7 @@ export const ItemGrid: FC<ItemGridProps> = ({
         windowSize={3}
         contentContainerStyle={[
           styles.content,
-          {paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE_PT},
+          {paddingBottom: insets.bottom + (hasItems ? FLOATING_BUTTON_CLEARANCE_PT : spacing.md)},
         ]}
       />
       {hasItems && (
@@ -85,7 +85,7 @@ export const ItemGrid: FC<ItemGridProps> = ({
 };
 
 const styles = StyleSheet.create({
-  content: {paddingTop: spacing.lg, paddingHorizontal: spacing.md},
+  content: {flexGrow: 1, paddingTop: spacing.lg, paddingHorizontal: spacing.md},
   header: {gap: spacing.sm, paddingBottom: spacing.sm},
   // Cancels the outer padding of the row's two cells.
   row: {marginHorizontal: -spacing.md / 2},

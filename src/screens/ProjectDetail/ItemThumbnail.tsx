@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.panel,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.background,
   },
   badge: {
     position: 'absolute',

@@ -4,8 +4,7 @@ import {useCallback, useState, type FC} from 'react';
 import {IconButton} from '../../components/controls/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
-import {ProjectDetailsSheet} from '../../components/projects/ProjectDetailsSheet';
-import {ProjectMenuSheet} from '../../components/projects/ProjectMenuSheet';
+import {ProjectMenuSheet, type ProjectMenuStep} from '../../components/projects/ProjectMenuSheet';
 import {SheetHost} from '../../components/sheets/SheetHost';
 import {selectProject} from '../../core/library.slice';
 import type {Item} from '../../domain/item';
@@ -16,7 +15,8 @@ import {AddItemSheet} from './AddItemSheet';
 import {ItemGrid} from './ItemGrid';
 import {ItemMenuSheet} from './ItemMenuSheet';
 
-type Sheet = {kind: 'addItem' | 'projectMenu' | 'projectDetails'} | {kind: 'itemMenu'; item: Item};
+type Sheet =
+  {kind: 'addItem'} | {kind: 'projectMenu'; step: ProjectMenuStep} | {kind: 'itemMenu'; item: Item};
 
 export const ProjectDetailScreen: FC<RootScreenProps<'ProjectDetail'>> = ({navigation, route}) => {
   const {projectId} = route.params;
@@ -25,6 +25,7 @@ export const ProjectDetailScreen: FC<RootScreenProps<'ProjectDetail'>> = ({navig
 
   const closeSheet = () => setSheet(null);
   const closeScreen = () => navigation.goBack();
+  const openProjectMenu = (step: ProjectMenuStep) => setSheet({kind: 'projectMenu', step});
   const openItemMenu = useCallback((item: Item) => setSheet({kind: 'itemMenu', item}), []);
 
   // After its project is deleted, the screen stays mounted until it has been popped.
@@ -33,7 +34,10 @@ export const ProjectDetailScreen: FC<RootScreenProps<'ProjectDetail'>> = ({navig
   }
   return (
     <Screen>
-      <ScreenHeader title={project.name} onBackPress={closeScreen}>
+      <ScreenHeader
+        title={project.name}
+        onBackPress={closeScreen}
+        onRenamePress={() => openProjectMenu('rename')}>
         <IconButton
           icon={Share}
           label="Share project"
@@ -44,24 +48,26 @@ export const ProjectDetailScreen: FC<RootScreenProps<'ProjectDetail'>> = ({navig
           icon={EllipsisVertical}
           label="Project options"
           color={colors.textOnDark}
-          onPress={() => setSheet({kind: 'projectMenu'})}
+          onPress={() => openProjectMenu('menu')}
         />
       </ScreenHeader>
       <ItemGrid
         project={project}
         onAddPress={() => setSheet({kind: 'addItem'})}
-        onDetailsPress={() => setSheet({kind: 'projectDetails'})}
+        onDetailsPress={() => openProjectMenu('details')}
         onItemMenuPress={openItemMenu}
       />
       {sheet && (
         <SheetHost onClose={closeSheet}>
           {sheet.kind === 'addItem' && <AddItemSheet projectId={projectId} onClose={closeSheet} />}
           {sheet.kind === 'itemMenu' && <ItemMenuSheet item={sheet.item} onClose={closeSheet} />}
-          {sheet.kind === 'projectDetails' && (
-            <ProjectDetailsSheet project={project} onSaved={closeSheet} />
-          )}
           {sheet.kind === 'projectMenu' && (
-            <ProjectMenuSheet project={project} onClose={closeSheet} onDeleted={closeScreen} />
+            <ProjectMenuSheet
+              project={project}
+              initialStep={sheet.step}
+              onClose={closeSheet}
+              onDeleted={closeScreen}
+            />
           )}
         </SheetHost>
       )}

@@ -4,21 +4,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/controls/Button';
 import {Touchable} from '../../components/controls/Touchable';
-import {Card} from '../../components/layout/Card';
 import {AppText} from '../../components/text/AppText';
 import type {Project} from '../../domain/project';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/metrics';
 
 const ICON_SIZE_PT = 18;
-
-const FIELDS = [
-  {name: 'client', icon: User},
-  {name: 'address', icon: MapPin},
-  {name: 'notes', icon: NotebookPen},
-] as const;
+const PROMPT_ROWS = [{icon: User, text: 'Add client, address and notes'}];
 
 interface ProjectDetailsCardProps {
   project: Project;
@@ -27,41 +20,46 @@ interface ProjectDetailsCardProps {
 
 /** Shows the client, address and notes that are set, or offers to add them. */
 export const ProjectDetailsCard: FC<ProjectDetailsCardProps> = ({project, onEditPress}) => {
-  const filledFields = FIELDS.filter(({name}) => project[name]);
+  const detailRows = [
+    {icon: User, text: project.client},
+    {icon: MapPin, text: project.address},
+    {icon: NotebookPen, text: project.notes},
+  ].filter(row => row.text);
+  const rows = detailRows.length > 0 ? detailRows : PROMPT_ROWS;
 
-  if (filledFields.length === 0) {
-    return (
-      <Button
-        label="Add client details"
-        icon={User}
-        variant="tonal"
-        size="medium"
-        onPress={onEditPress}
-      />
-    );
-  }
   return (
-    <Touchable accessibilityHint="Edits the project’s details" onPress={onEditPress}>
-      <Card style={styles.card}>
-        <View style={styles.fields}>
-          {filledFields.map(({name, icon: Icon}) => (
-            <View key={name} style={styles.field}>
-              <Icon size={ICON_SIZE_PT} color={colors.textSecondary} />
-              <AppText variant="caption" numberOfLines={3} style={styles.value}>
-                {project[name]}
-              </AppText>
-            </View>
-          ))}
-        </View>
-        <Pencil size={ICON_SIZE_PT} color={colors.primary} />
-      </Card>
+    <Touchable
+      accessibilityHint="Edits the project’s details"
+      onPress={onEditPress}
+      style={styles.card}>
+      <View style={styles.rows}>
+        {rows.map(({icon: Icon, text}, index) => (
+          <View key={index} style={styles.row}>
+            <Icon size={ICON_SIZE_PT} color={colors.textSecondaryOnDark} />
+            <AppText
+              variant="caption"
+              color={colors.textOnDark}
+              numberOfLines={3}
+              style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <Pencil size={ICON_SIZE_PT} color={colors.textOnDark} />
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: spacing.sm, paddingVertical: 14, borderRadius: radii.panel},
-  fields: {flex: 1, gap: spacing.sm},
-  field: {flexDirection: 'row', gap: spacing.sm},
-  value: {flex: 1},
+  card: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: 13,
+    borderRadius: radii.panel,
+    backgroundColor: colors.gradientStart,
+  },
+  rows: {flex: 1, gap: spacing.sm},
+  row: {flexDirection: 'row', gap: spacing.sm},
+  text: {flex: 1},
 });

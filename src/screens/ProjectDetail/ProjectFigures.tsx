@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyFigure} from '../../components/layout/KeyFigure';
@@ -23,19 +24,22 @@ export const ProjectFigures: FC<ProjectFiguresProps> = ({items}) => {
   ].filter(Boolean);
 
   return (
-    <View style={styles.row}>
-      <KeyFigure label={items.length === 1 ? 'Item' : 'Items'} value={String(items.length)} />
-      {(floorArea !== null || unfinishedRoomCount > 0) && (
-        <View style={styles.floorArea}>
+    <View style={styles.container}>
+      <View style={styles.figures}>
+        <KeyFigure label={items.length === 1 ? 'Item' : 'Items'} value={String(items.length)} />
+        {(floorArea !== null || unfinishedRoomCount > 0) && (
           <KeyFigure
             label="Floor area"
             value={floorArea ? formatFloorArea(floorArea, unitSystem) : '—'}
           />
-          {caveats.length > 0 && (
-            <AppText variant="caption" color={colors.warningTint}>
-              {caveats.join('\n')}
-            </AppText>
-          )}
+        )}
+      </View>
+      {caveats.length > 0 && (
+        <View style={styles.caveats}>
+          <Info size={18} color={colors.accent} />
+          <AppText variant="caption" color={colors.textOnDark} style={styles.caveatText}>
+            {caveats.join(' ')}
+          </AppText>
         </View>
       )}
     </View>
@@ -43,6 +47,8 @@ export const ProjectFigures: FC<ProjectFiguresProps> = ({items}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 2 * spacing.lg, paddingHorizontal: spacing.md},
-  floorArea: {flex: 1},
+  container: {gap: spacing.sm, paddingLeft: spacing.md, paddingBottom: spacing.xs},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 * spacing.lg},
+  caveats: {flexDirection: 'row', gap: spacing.sm},
+  caveatText: {flex: 1},
 });

@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: 9,
     borderRadius: radii.pill,
-    backgroundColor: colors.trackOnDark,
+    // Opaque, because long project details push the chips onto the light part of the gradient.
+    backgroundColor: colors.gradientStart,
   },
   selectedChip: {backgroundColor: colors.surface},
 });

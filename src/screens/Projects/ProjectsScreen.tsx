@@ -7,7 +7,6 @@ import {
   FLOATING_BUTTON_CLEARANCE_PT,
   FloatingAddButton,
 } from '../../components/projects/FloatingAddButton';
-import {NoProjectsCard} from '../../components/projects/NoProjectsCard';
 import {ProjectMenuSheet} from '../../components/projects/ProjectMenuSheet';
 import {NewProjectSheet} from '../../components/sheets/NewProjectSheet';
 import {SheetHost} from '../../components/sheets/SheetHost';
@@ -18,6 +17,7 @@ import {useOpenProject} from '../../hooks/useOpenProject';
 import {spacing} from '../../theme/metrics';
 import {filterByName} from '../../utils/filterByName';
 import {NoMatchesCard} from './NoMatchesCard';
+import {NoProjectsState} from './NoProjectsState';
 import {ProjectCard} from './ProjectCard';
 
 type Sheet = {kind: 'newProject'} | {kind: 'projectMenu'; project: Project};
@@ -57,13 +57,13 @@ export const ProjectsScreen: FC = () => {
           hasProjects ? (
             <NoMatchesCard query={query} onClearPress={() => setQuery('')} />
           ) : (
-            <NoProjectsCard onCreatePress={openNewProjectSheet} />
+            <NoProjectsState onCreatePress={openNewProjectSheet} />
           )
         }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         windowSize={3}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, hasProjects && styles.buttonClearance]}
       />
       {hasProjects && <FloatingAddButton label="New project" onPress={openNewProjectSheet} />}
       {sheet && (
@@ -80,10 +80,7 @@ export const ProjectsScreen: FC = () => {
 };
 
 const styles = StyleSheet.create({
-  content: {
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.md,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE_PT,
-  },
+  content: {flexGrow: 1, padding: spacing.md, paddingTop: spacing.lg},
+  buttonClearance: {paddingBottom: FLOATING_BUTTON_CLEARANCE_PT},
   search: {paddingBottom: spacing.lg},
 });

@@ -13,6 +13,7 @@ export const materialColors = {
   cabinetShade: '#456A59',
   brass: '#B98A34',
   terracotta: '#D9764A',
+  folderShade: '#E0A21B',
   laserBeam: '#FF4D57',
   rubber: '#2B3749',
   shadow: 'rgba(6, 18, 48, 0.16)',

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {Circle, G, Path} from 'react-native-svg';
-import {selectSettings} from '../../../core/settings.slice';
-import {formatArea} from '../../../domain/length/formatArea';
-import {formatLength} from '../../../domain/length/formatLength';
-import {useAppSelector} from '../../../hooks/useAppStore';
-import {useDisplayUnit} from '../../../hooks/useDisplayUnit';
-import {colors} from '../../../theme/colors';
+import {selectSettings} from '../../core/settings.slice';
+import {formatArea} from '../../domain/length/formatArea';
+import {formatLength} from '../../domain/length/formatLength';
+import {useAppSelector} from '../../hooks/useAppStore';
+import {useDisplayUnit} from '../../hooks/useDisplayUnit';
+import {colors} from '../../theme/colors';
 import {CardShape} from './CardShape';
 import {FigureText} from './FigureText';
 import {Illustration} from './Illustration';
@@ -15,7 +15,7 @@ import {RoomShape} from './RoomShape';
 import {TapeMeasureShape} from './TapeMeasureShape';
 
 /** A marked-up photo, a room plan and a reading, as overlapping cards. */
-export const ProjectsIllustration: FC = () => {
+export const ItemsIllustration: FC = () => {
   const {defaultUnits} = useAppSelector(selectSettings);
   const unit = useDisplayUnit(defaultUnits);
 

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {Circle, G, Path, Rect} from 'react-native-svg';
-import {selectSettings} from '../../../core/settings.slice';
-import {formatLength} from '../../../domain/length/formatLength';
-import type {LengthUnit} from '../../../domain/length/units';
-import {useAppSelector} from '../../../hooks/useAppStore';
-import {useDisplayUnit} from '../../../hooks/useDisplayUnit';
-import {colors} from '../../../theme/colors';
+import {selectSettings} from '../../core/settings.slice';
+import {formatLength} from '../../domain/length/formatLength';
+import type {LengthUnit} from '../../domain/length/units';
+import {useAppSelector} from '../../hooks/useAppStore';
+import {useDisplayUnit} from '../../hooks/useDisplayUnit';
+import {colors} from '../../theme/colors';
 import {CardShape} from './CardShape';
 import {FigureText} from './FigureText';
 import {Illustration} from './Illustration';
@@ -98,7 +98,7 @@ const BluetoothLink: FC = () => (
 );
 
 /** A laser that measures to a wall and sends the reading to a phone, in the chosen units. */
-export const DevicesIllustration: FC = () => {
+export const LaserIllustration: FC = () => {
   const {defaultUnits} = useAppSelector(selectSettings);
   const unit = useDisplayUnit(defaultUnits);
 

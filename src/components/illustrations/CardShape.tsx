@@ -1,6 +1,6 @@
 import type {FC, ReactNode} from 'react';
 import {G, Rect} from 'react-native-svg';
-import {colors} from '../../../theme/colors';
+import {colors} from '../../theme/colors';
 import {materialColors} from './materialColors';
 
 interface CardShapeProps {

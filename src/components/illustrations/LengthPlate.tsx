@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {G, Rect} from 'react-native-svg';
-import {colors} from '../../../theme/colors';
+import {colors} from '../../theme/colors';
 import {FigureText} from './FigureText';
 
 interface LengthPlateProps {

@@ -1,6 +1,6 @@
 import {useId, type FC} from 'react';
 import {Circle, ClipPath, Defs, G, Path, Rect} from 'react-native-svg';
-import {colors} from '../../../theme/colors';
+import {colors} from '../../theme/colors';
 import {materialColors} from './materialColors';
 
 const {plaster, tileJoint, cream, sky, leaf, leafShade, oak, oakShade} = materialColors;

@@ -1,7 +1,8 @@
-import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Plus from 'lucide-react-native/icons/plus';
 import type {FC} from 'react';
 import {Button} from '../../components/controls/Button';
+import {IllustratedEmptyState} from '../../components/illustrations/IllustratedEmptyState';
+import {ToolboxIllustration} from '../../components/illustrations/ToolboxIllustration';
 import {ADD_ON_ICONS} from '../../components/layout/addOnIcons';
 import {EmptyStateCard} from '../../components/projects/EmptyStateCard';
 import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
@@ -13,21 +14,21 @@ const FILTERED_TITLES: Record<ItemType, string> = {
   roomplan: 'No room plans',
 };
 
-interface NoItemsCardProps {
+interface NoItemsStateProps {
   /** The filter that matched no item; null if the project is empty. */
   filteredType: ItemType | null;
   onAddPress: () => void;
   onShowAllPress: () => void;
 }
 
-export const NoItemsCard: FC<NoItemsCardProps> = ({filteredType, onAddPress, onShowAllPress}) =>
+export const NoItemsState: FC<NoItemsStateProps> = ({filteredType, onAddPress, onShowAllPress}) =>
   filteredType === null ? (
-    <EmptyStateCard
-      icon={PencilRuler}
+    <IllustratedEmptyState
+      illustration={<ToolboxIllustration />}
       title="Nothing here yet"
-      message="Everything you measure on this job will be kept here.">
+      message="Start with whatever you need to measure on this job.">
       <Button label="Add" icon={Plus} onPress={onAddPress} />
-    </EmptyStateCard>
+    </IllustratedEmptyState>
   ) : (
     <EmptyStateCard
       {...ADD_ON_ICONS[ADD_ONS_BY_ITEM_TYPE[filteredType].id]}

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {G, Path} from 'react-native-svg';
-import {colors} from '../../../theme/colors';
+import {colors} from '../../theme/colors';
 
 /** The plan of an L-shaped room with a door and a window, 130 × 140. */
 export const RoomShape: FC = () => (

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {Path, Rect} from 'react-native-svg';
-import {colors} from '../../../theme/colors';
+import {colors} from '../../theme/colors';
 import {materialColors} from './materialColors';
 
 /** A lit floodlight on its stand, 60 × 72. */

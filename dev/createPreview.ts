@@ -9,6 +9,7 @@ import {FaultInjector} from './browser/FaultInjector';
 import {IndexedDbFileSystem} from './browser/IndexedDbFileSystem';
 import {IndexedDbKeyValueStorage} from './browser/IndexedDbKeyValueStorage';
 import {FakeBluetooth} from './fakes/bluetooth/FakeBluetooth';
+import {persistFakeBluetooth} from './fakes/bluetooth/persistFakeBluetooth';
 import {writeSettings} from './sample/writeSettings';
 
 /** The preview's services, and the controls that the panel and the browser tests use. */
@@ -31,6 +32,7 @@ export async function createPreview(): Promise<Preview> {
   const faults = new FaultInjector();
   const permissions = new BrowserPermissions();
   const bluetooth = new FakeBluetooth();
+  persistFakeBluetooth(bluetooth);
   const keyValueStorage = new IndexedDbKeyValueStorage(faults);
   const fileSystem = await IndexedDbFileSystem.openDatabase();
   const countryCode = new Intl.Locale(navigator.language).maximize().region ?? 'GB';

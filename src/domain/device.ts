@@ -2,6 +2,7 @@ export const DEVICE_TYPES = ['laser', 'light'] as const;
 export type DeviceType = (typeof DEVICE_TYPES)[number];
 
 export const LASER_RANGE_MM = {minimum: 50, maximum: 200_000} as const;
+export const MAX_DEVICE_NAME_LENGTH = 40;
 
 const LOW_BATTERY_PCT = 15;
 const STRONG_SIGNAL_DBM = -65;
@@ -70,6 +71,11 @@ export function isBatteryLow({batteryPct, hasBatteryWarning}: Device): boolean {
 /** Returns true while a connection attempt is in flight or scheduled. */
 export function isConnectionPending(device: Device): boolean {
   return device.state === 'connecting' || device.isRetrying;
+}
+
+/** Returns 0 unless the light is on, and null if it is on at an unreported level. */
+export function getOutputLevelPct(state: LightState | undefined): number | null {
+  return state?.on ? state.brightness : 0;
 }
 
 export function getSignalStrength(rssiDbm: number | null): SignalStrength {

@@ -71,6 +71,10 @@ export class FakeBoschLaser extends FakeLaser {
     this.sendEvent(BOSCH_MODES.distance, valueMm / 1000);
   }
 
+  hasBatteryReport(): boolean {
+    return true;
+  }
+
   setBattery(batteryPct: number): void {
     this.batteryPct = batteryPct;
     this.sendEvent(BOSCH_MODES.charge, batteryPct);

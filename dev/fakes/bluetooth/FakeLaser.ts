@@ -6,4 +6,7 @@ export abstract class FakeLaser extends FakePeripheral {
 
   /** Sends what the device sends after a single distance measurement. */
   abstract sendReading(valueMm: number): void;
+
+  /** Sends an area result. Absent where nothing is known to distinguish one from a distance. */
+  sendArea?(areaM2: number): void;
 }

@@ -29,7 +29,6 @@ export class FakePeripheral {
   isPoweredOn = true;
   /** If false, writes succeed but have no effect and get no reply. */
   isResponsive = true;
-  shouldFailNextWrite = false;
   connectionDelayMs = 0;
   rssiDbm = -58;
   batteryPct = 82;
@@ -51,6 +50,10 @@ export class FakePeripheral {
 
   isAdvertising(): boolean {
     return this.isPoweredOn && !this.isConnected;
+  }
+
+  hasBatteryReport(): boolean {
+    return this.profile.characteristicUuids.includes(BATTERY_LEVEL_UUID);
   }
 
   getAdvertisement(): Advertisement {
@@ -116,7 +119,9 @@ export class FakePeripheral {
       },
       writeValue: async (uuid, bytes) => {
         assertAccessible(uuid);
-        this.receiveWrite(uuid, bytes);
+        if (this.isResponsive) {
+          this.handleWrite?.(uuid, bytes);
+        }
       },
       monitorValue: (uuid, listener) => {
         assertAccessible(uuid);
@@ -139,16 +144,6 @@ export class FakePeripheral {
   protected handleWrite?(uuid: string, bytes: Uint8Array): void;
   protected handleSubscription?(uuid: string): void;
   protected handleDisconnection?(): void;
-
-  private receiveWrite(uuid: string, bytes: Uint8Array): void {
-    if (this.shouldFailNextWrite) {
-      this.shouldFailNextWrite = false;
-      throw new Error(`Injected write fault on ${this.id}`);
-    }
-    if (this.isResponsive) {
-      this.handleWrite?.(uuid, bytes);
-    }
-  }
 
   private closeLink(): void {
     this.link = null;

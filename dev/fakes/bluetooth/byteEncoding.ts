@@ -17,3 +17,7 @@ export function createZeroBytes(byteCount: number): number[] {
 export function formatHex(bytes: Uint8Array): string {
   return [...bytes].map(byte => byte.toString(16).padStart(2, '0')).join('');
 }
+
+export function encodeAscii(text: string): number[] {
+  return [...text].map(character => character.charCodeAt(0));
+}

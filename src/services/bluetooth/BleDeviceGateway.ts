@@ -99,6 +99,10 @@ export class BleDeviceGateway implements DeviceGateway {
     this.refreshStatus();
   }
 
+  renameDevice(deviceId: string, name: string): void {
+    this.getConnection(deviceId).model.updateDevice({name});
+  }
+
   async triggerMeasurement(deviceId: string): Promise<void> {
     await this.getConnection(deviceId).triggerMeasurement();
   }

@@ -1,4 +1,9 @@
-import {isConnectionPending, type ConnectionFailure, type Device} from '../../domain/device';
+import {
+  getOutputLevelPct,
+  isConnectionPending,
+  type ConnectionFailure,
+  type Device,
+} from '../../domain/device';
 import {throwIfAborted, waitForDelay} from './abortableTimers';
 import {ConnectionError, getConnectionFailure, type BleTransport} from './BleTransport';
 import type {DeviceCommands} from './DeviceDriver';
@@ -28,7 +33,7 @@ export class DeviceConnection {
 
   constructor(
     private readonly transport: BleTransport,
-    private readonly model: DeviceModel,
+    readonly model: DeviceModel,
   ) {}
 
   get device(): Device {
@@ -155,7 +160,7 @@ export class DeviceConnection {
 
     this.commands = commands;
     this.lightWriter = commands.light
-      ? new LightWriter(commands.light, () => this.model.lightState, signal)
+      ? new LightWriter(commands.light, () => getOutputLevelPct(this.model.lightState), signal)
       : null;
     this.model.updateDevice({
       state: 'connected',

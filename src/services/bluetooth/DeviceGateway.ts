@@ -13,9 +13,11 @@ export type BluetoothAvailability =
 
 export type ScanFailure = 'locationOff' | 'scanFailed';
 
+export type ScanState = 'idle' | 'searching' | ScanFailure;
+
 export interface GatewayStatus {
   availability: BluetoothAvailability;
-  scanState: 'idle' | 'searching' | ScanFailure;
+  scanState: ScanState;
   /** The devices that the user has connected, or is connecting. */
   devices: Device[];
   /** The other supported devices that advertised recently, in order of discovery. */
@@ -48,6 +50,7 @@ export interface DeviceGateway {
   /** Closes the link or cancels the attempt, and disables automatic reconnection. */
   disconnect(deviceId: string): void;
   forget(deviceId: string): void;
+  renameDevice(deviceId: string, name: string): void;
 
   /** Makes the laser measure. The value arrives through `onReading`. */
   triggerMeasurement(deviceId: string): Promise<void>;

@@ -30,7 +30,7 @@ function isWithinWindow(timeMs: number, windowMs: number): boolean {
 /** Holds one device's state across links, filters what its driver reports, and emits the results. */
 export class DeviceModel implements DriverReporter {
   device: Device;
-  lightState: LightState | null = null;
+  lightState: LightState | undefined;
   private previousFrameKey = '';
   private recentReadings: {valueMm: number; timeMs: number}[] = [];
   private previousProblem: {code: LaserProblem; timeMs: number} | null = null;

@@ -79,6 +79,7 @@ export class DeviceScanner {
       },
       onFailure: failure => {
         this.failure = failure;
+        this.results.clear();
         this.stopScan();
         this.scheduleScan(mode, THROTTLE_WINDOW_MS);
         this.listener.onChange();

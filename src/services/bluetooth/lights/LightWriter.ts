@@ -1,9 +1,10 @@
-import type {LightState} from '../../../domain/device';
 import {clampNumber} from '../../../utils/clampNumber';
 import {waitForDelay} from '../abortableTimers';
 import type {LightCommands} from '../DeviceDriver';
 
 const WRITE_INTERVAL_MS = 100;
+// The first reply can belong to a keep-alive query that was sent before the write.
+const MAX_QUERY_COUNT = 3;
 
 /** Coalesces a burst of requests into one write per interval, always ending with the last request. */
 export class LightWriter {
@@ -13,7 +14,7 @@ export class LightWriter {
 
   constructor(
     private readonly commands: LightCommands,
-    private readonly getReportedState: () => LightState | null,
+    private readonly getReportedPct: () => number | null,
     private readonly signal: AbortSignal,
   ) {}
 
@@ -29,12 +30,8 @@ export class LightWriter {
     try {
       while (writtenPct !== this.requestedPct) {
         writtenPct = await this.writeRequest(writtenPct);
-        await waitForDelay(WRITE_INTERVAL_MS, this.signal);
-        if (writtenPct === this.requestedPct) {
-          await this.commands.queryState();
-        }
+        await this.confirmLevel(writtenPct);
       }
-      this.verifyReportedState();
     } finally {
       this.burst = null;
     }
@@ -61,12 +58,21 @@ export class LightWriter {
     }
   }
 
-  // A completed write proves nothing: it may be unacknowledged, and an unpaired Hue ignores it.
-  private verifyReportedState(): void {
-    const state = this.getReportedState();
-    const reportedPct = state?.on ? state.brightness : 0;
-    if (reportedPct !== this.requestedPct) {
-      throw new Error(`Light reported ${reportedPct}%; expected ${this.requestedPct}%`);
+  /**
+   * Returns once the light reports `levelPct` or a newer request replaces it. A completed write
+   * proves nothing: it may be unacknowledged, and an unpaired Hue ignores it.
+   */
+  private async confirmLevel(levelPct: number | null): Promise<void> {
+    for (let queryIndex = 0; queryIndex < MAX_QUERY_COUNT; queryIndex += 1) {
+      await waitForDelay(WRITE_INTERVAL_MS, this.signal);
+      if (levelPct !== this.requestedPct) {
+        return;
+      }
+      await this.commands.queryState();
+      if (levelPct !== this.requestedPct || levelPct === this.getReportedPct()) {
+        return;
+      }
     }
+    throw new Error(`Light reported ${this.getReportedPct()}%; expected ${levelPct}%`);
   }
 }

@@ -1,5 +1,7 @@
 import {useEffect, useReducer, useState, type FC} from 'react';
 import type {Preview} from '../createPreview';
+import {LaserSection} from './LaserSection';
+import {LightSection} from './LightSection';
 import {PanelCheckbox, PanelSection} from './PanelControls';
 
 const POLL_INTERVAL_MS = 300;
@@ -16,7 +18,7 @@ interface ControlPanelProps {
 }
 
 export const ControlPanel: FC<ControlPanelProps> = ({preview, onRestart}) => {
-  const {permissions, faults} = preview;
+  const {permissions, faults, bluetooth} = preview;
   const [isOpen, setIsOpen] = useState(false);
   // The fakes are mutable objects, so the panel re-reads them after each change and on a timer.
   const [, refreshPanel] = useReducer((renderCount: number) => renderCount + 1, 0);
@@ -34,7 +36,16 @@ export const ControlPanel: FC<ControlPanelProps> = ({preview, onRestart}) => {
       <div className="panel-body" data-open={isOpen} onChange={refreshPanel}>
         <h1>Chalkline preview</h1>
         <p>The phone app, with simulated tools and system services.</p>
-        <PanelSection title="Permissions">
+        <LaserSection bluetooth={bluetooth} />
+        <LightSection bluetooth={bluetooth} />
+        <PanelSection title="Phone settings">
+          <PanelCheckbox
+            label="Bluetooth off"
+            isChecked={bluetooth.transport.radioState === 'poweredOff'}
+            onChange={isOff =>
+              bluetooth.transport.setRadioState(isOff ? 'poweredOff' : 'poweredOn')
+            }
+          />
           {PERMISSION_LABELS.map(([name, label]) => (
             <PanelCheckbox
               key={name}

@@ -24,3 +24,21 @@ export const PanelCheckbox: FC<PanelCheckboxProps> = ({label, isChecked, onChang
     {label}
   </label>
 );
+
+interface PanelNumberFieldProps {
+  label: string;
+  initialValue: number;
+  onChange: (value: number) => void;
+}
+
+export const PanelNumberField: FC<PanelNumberFieldProps> = ({label, initialValue, onChange}) => (
+  <label>
+    {label}
+    <input
+      type="number"
+      min={0}
+      defaultValue={initialValue}
+      onChange={event => onChange(Number(event.target.value))}
+    />
+  </label>
+);

@@ -25,7 +25,7 @@ body {
 
 .panel-body {
   box-sizing: border-box;
-  width: 380px;
+  width: 420px;
   max-height: calc(100dvh - 40px);
   padding: 24px;
   overflow-y: auto;
@@ -65,6 +65,17 @@ section {
   gap: 8px;
 }
 
+fieldset {
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+output {
+  min-width: 90px;
+  font-family: Poppins-SemiBold;
+}
+
 label {
   display: flex;
   align-items: center;
@@ -97,7 +108,8 @@ button {
 }
 
 button:active,
-button:disabled {
+button:disabled,
+select:disabled {
   opacity: 0.5;
 }
 
@@ -110,7 +122,7 @@ button.destructive {
   display: none;
 }
 
-@media (width < 880px) {
+@media (width < 900px) {
   .panel-toggle {
     display: block;
     position: fixed;

@@ -26,6 +26,10 @@ export function connectLaser(page) {
   return connectPeripheral(page, 'laser');
 }
 
+export function connectLight(page) {
+  return connectPeripheral(page, 'light');
+}
+
 /** Sends `valueMm` as protocol bytes, then lets the duplicate window pass. */
 export async function emitReading(page, valueMm) {
   await page.evaluate(value => window.preview.bluetooth.laser.sendReading(value), valueMm);

@@ -1,8 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {ROUTES} from '../../navigation/routes';
+import {useOpenDevices} from '../../hooks/useOpenDevices';
 import {colors} from '../../theme/colors';
 import {radii, sizes, spacing} from '../../theme/metrics';
 import {Touchable} from '../controls/Touchable';
@@ -35,12 +34,12 @@ interface StatusChipProps {
 
 /** Shows a connection state, and opens Devices above the current screen. */
 export const StatusChip: FC<StatusChipProps> = ({summary: {label, tone}, backdrop}) => {
-  const navigation = useAppNavigation();
+  const openDevices = useOpenDevices();
   const palette = BACKDROP_COLORS[backdrop];
   return (
     <Touchable
       aria-label={`Devices: ${label}`}
-      onPress={() => navigation.navigate(ROUTES.devices)}
+      onPress={openDevices}
       style={[styles.chip, {backgroundColor: palette.background}]}>
       {tone === 'neutral' ? (
         <View>
@@ -64,7 +63,7 @@ const styles = StyleSheet.create({
     gap: 6,
     height: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: 168,
+    maxWidth: 184,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },

@@ -31,6 +31,8 @@ interface LengthEntrySheetProps {
   onSubmit: (length: MeasuredLength) => void;
   /** If given, the main button calls this instead, and an "Add another" button calls `onSubmit`. */
   onSubmitLast?: (length: MeasuredLength) => void;
+  /** Turns Close into Back, for a keypad that was opened from another sheet. */
+  onBack?: () => void;
   /** Shown above the field. */
   children?: ReactNode;
 }
@@ -45,6 +47,7 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
   isReplacing,
   onSubmit,
   onSubmitLast,
+  onBack,
   children,
 }) => {
   const {requestClose} = useContext(SheetContext);
@@ -88,7 +91,12 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
             style={styles.button}
           />
         ) : (
-          <Button label="Close" variant="tonal" onPress={requestClose} style={styles.button} />
+          <Button
+            label={onBack ? 'Back' : 'Close'}
+            variant="tonal"
+            onPress={onBack ?? requestClose}
+            style={styles.button}
+          />
         )}
         <Button
           label={submitLabel}

@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {openRepository} from '../src/services/storage/openRepository';
+import {connectLaser, connectPeripheral} from './support/bluetooth';
 import {createTestServices} from './support/createTestServices';
 import {
   createMeasurementFixture,
@@ -8,7 +9,7 @@ import {
   seedProject,
 } from './support/fixtures';
 import {getButtonNames} from './support/getButtonNames';
-import {pressButton} from './support/interactions';
+import {advanceTime, pressButton} from './support/interactions';
 import {renderApp} from './support/renderApp';
 
 let services;
@@ -42,6 +43,25 @@ it('opens the Projects tab from See all', async () => {
   await pressButton('See all');
 
   expect(screen.getByRole('tab', {name: 'Projects'})).toBeSelected();
+});
+
+it('shows the connected laser in the devices chip', async () => {
+  await renderApp(services);
+
+  await connectLaser(services);
+
+  expect(screen.getByRole('button', {name: /^Devices: .*GLM/})).toBeOnTheScreen();
+});
+
+it('shows the state of the connected light on the Light tile', async () => {
+  const {light} = services.bluetooth;
+  await renderApp(services);
+  await connectPeripheral(services, light);
+
+  await act(async () => void services.deviceGateway.setLight(light.id, true, 40));
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', {name: 'Light'})).toHaveTextContent(/On · 40%/);
 });
 
 it('links to Settings when no add-on is enabled', async () => {

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestServices} from './support/createTestServices';
+import {typeReading} from './support/editor';
 import {readStoredRecords, seedItem, seedProject} from './support/fixtures';
 import {getButtonNames} from './support/getButtonNames';
 import {pressButton, pressControl, typeText} from './support/interactions';
@@ -45,6 +46,18 @@ it('offers one Add option per enabled add-on', async () => {
     'Photo mark-up',
     'Light',
   ]);
+});
+
+it('lists an item that was started from Add and saved', async () => {
+  await openProject();
+
+  await pressButton('Add');
+  await pressButton('Measurements');
+  await typeReading('1.2');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(getButtonNames(/^Options for/)).toEqual(['Options for Measurements 1']);
 });
 
 it('renames the project from its title', async () => {

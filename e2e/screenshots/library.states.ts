@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {openHome, restartApp, tapButton, tapControl, test} from '../support/app';
+import {connectLaser} from '../support/bluetooth';
 import {seedRecords} from '../support/seedRecords';
 import {captureState} from './captureState';
 
@@ -89,6 +90,7 @@ test('an empty library', async ({page}) => {
 
 test('the Projects list', async ({page}) => {
   await openSeededHome(page);
+  await connectLaser(page);
   await captureState(page, 'library-home');
 
   await tapButton(page, 'See all');

@@ -4,6 +4,7 @@ import {NoAddOnsState} from '../../components/addOns/NoAddOnsState';
 import {Card} from '../../components/layout/Card';
 import {selectEnabledAddOns} from '../../core/settings.slice';
 import {useAppSelector} from '../../hooks/useAppStore';
+import {useLightSummary} from '../../hooks/useLightSummary';
 import {useOpenAddOn} from '../../hooks/useOpenAddOn';
 import {spacing} from '../../theme/metrics';
 import {AddOnTile} from './AddOnTile';
@@ -14,6 +15,7 @@ interface AddOnGridProps {
 
 export const AddOnGrid: FC<AddOnGridProps> = ({onSettingsPress}) => {
   const addOns = useAppSelector(selectEnabledAddOns);
+  const lightSummary = useLightSummary();
   const openAddOn = useOpenAddOn();
 
   if (addOns.length === 0) {
@@ -29,7 +31,7 @@ export const AddOnGrid: FC<AddOnGridProps> = ({onSettingsPress}) => {
         <AddOnTile
           key={addOn.id}
           addOn={addOn}
-          caption={addOn.description}
+          status={addOn.id === 'light' ? lightSummary : null}
           isWide={addOns.length % 2 === 1 && index === addOns.length - 1}
           onPress={() => openAddOn(addOn)}
         />

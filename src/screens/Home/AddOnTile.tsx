@@ -12,16 +12,17 @@ import {sizes, spacing} from '../../theme/metrics';
 
 interface AddOnTileProps {
   addOn: AddOn;
-  caption: string;
+  /** The state of the add-on's device, shown in place of its description. */
+  status: string | null;
   /** Fills its row, with the icon beside the labels. */
   isWide: boolean;
   onPress: () => void;
 }
 
-export const AddOnTile: FC<AddOnTileProps> = ({addOn, caption, isWide, onPress}) => (
+export const AddOnTile: FC<AddOnTileProps> = ({addOn, status, isWide, onPress}) => (
   <Touchable
     aria-label={addOn.name}
-    accessibilityHint={caption}
+    accessibilityHint={status ?? addOn.description}
     onPress={onPress}
     style={styles.tile}>
     <Card style={[styles.card, isWide && styles.wideCard]}>
@@ -31,7 +32,7 @@ export const AddOnTile: FC<AddOnTileProps> = ({addOn, caption, isWide, onPress})
           {addOn.name}
         </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {caption}
+          {status ?? addOn.description}
         </AppText>
       </View>
       {isWide && <ChevronRight size={sizes.smallIcon} color={colors.textSecondary} />}

@@ -1,10 +1,6 @@
-import Settings from 'lucide-react-native/icons/settings';
 import {useState, type FC} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {IconButton} from '../../components/controls/IconButton';
-import {Logo} from '../../components/layout/Logo';
 import {Screen} from '../../components/layout/Screen';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {NewProjectSheet} from '../../components/sheets/NewProjectSheet';
 import {SheetHost} from '../../components/sheets/SheetHost';
 import {AppText} from '../../components/text/AppText';
@@ -19,6 +15,7 @@ import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {AddOnGrid} from './AddOnGrid';
 import {DiscardDraftSheet} from './DiscardDraftSheet';
+import {HomeHeader} from './HomeHeader';
 import {RecentProjects} from './RecentProjects';
 import {RecoveredDraftCard} from './RecoveredDraftCard';
 import {UnreadableRecordsBanner} from './UnreadableRecordsBanner';
@@ -41,22 +38,13 @@ export const HomeScreen: FC = () => {
 
   return (
     <Screen>
-      <ScreenHeader title="Chalkline" leading={<Logo size={32} />}>
-        <IconButton
-          icon={Settings}
-          label="Settings"
-          color={colors.textOnDark}
-          onPress={openSettings}
-        />
-      </ScreenHeader>
+      <HomeHeader onSettingsPress={openSettings} />
       <ScrollView contentContainerStyle={styles.content}>
-        <AppText
-          role="heading"
-          variant={isNarrow ? 'heading' : 'title'}
-          color={colors.textOnDark}
-          style={styles.prompt}>
-          What are you measuring?
-        </AppText>
+        {!isNarrow && (
+          <AppText role="heading" variant="title" color={colors.textOnDark} style={styles.prompt}>
+            What are you measuring?
+          </AppText>
+        )}
         <UnreadableRecordsBanner />
         {drafts.map(draft => (
           <RecoveredDraftCard
@@ -83,5 +71,5 @@ export const HomeScreen: FC = () => {
 
 const styles = StyleSheet.create({
   content: {gap: spacing.md, padding: spacing.md},
-  prompt: {marginTop: spacing.sm, marginBottom: spacing.xs, marginHorizontal: spacing.md},
+  prompt: {marginTop: spacing.sm, marginBottom: spacing.xs, marginLeft: spacing.md},
 });

@@ -8,6 +8,7 @@ import {AppText} from '../../components/text/AppText';
 import {selectIsAddOnEnabled} from '../../core/settings.slice';
 import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
 import type {Item} from '../../domain/item';
+import {formatFloorArea} from '../../domain/length/formatFloorArea';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {EDITOR_ROUTES} from '../../navigation/routes';
@@ -15,7 +16,6 @@ import {colors} from '../../theme/colors';
 import {radii, shadows, spacing} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatCount';
 import {formatRelativeDate} from '../../utils/formatDate';
-import {formatFloorArea} from './formatFloorArea';
 import {ItemThumbnail} from './ItemThumbnail';
 
 function describeContent({type, readingCount, floorArea, unitSystem}: Item): string {
@@ -40,7 +40,8 @@ export const ItemCard = memo<ItemCardProps>(({item, onMenuPress}) => {
   const addOn = ADD_ONS_BY_ITEM_TYPE[item.type];
   const isReadOnly = !useAppSelector(state => selectIsAddOnEnabled(state, addOn.id));
   const TypeIcon = ADD_ON_ICONS[addOn.id].icon;
-  const caption = `${describeContent(item)} · ${formatRelativeDate(item.createdAt)}`;
+  const contentSummary = describeContent(item);
+  const createdDate = formatRelativeDate(item.createdAt);
   const openMenu = () => onMenuPress(item);
 
   return (
@@ -48,7 +49,7 @@ export const ItemCard = memo<ItemCardProps>(({item, onMenuPress}) => {
       <Card style={styles.card}>
         <Touchable
           aria-label={item.title}
-          accessibilityHint={`${addOn.name}, ${caption}${isReadOnly ? ', read-only' : ''}`}
+          accessibilityHint={`${addOn.name}, ${contentSummary}, ${createdDate}${isReadOnly ? ', read-only' : ''}`}
           onPress={() => navigation.navigate(EDITOR_ROUTES[item.type], {itemId: item.id})}
           onLongPress={openMenu}
           style={styles.summary}>
@@ -58,9 +59,14 @@ export const ItemCard = memo<ItemCardProps>(({item, onMenuPress}) => {
               {item.title}
             </AppText>
             <View style={styles.captionRow}>
-              <TypeIcon size={15} color={colors.textSecondary} style={styles.typeIcon} />
-              <AppText variant="caption" color={colors.textSecondary} style={styles.caption}>
-                {caption}
+              <View style={styles.contentSummary}>
+                <TypeIcon size={15} color={colors.textSecondary} />
+                <AppText variant="captionMedium" style={styles.contentText}>
+                  {contentSummary}
+                </AppText>
+              </View>
+              <AppText variant="caption" color={colors.textSecondary}>
+                {createdDate}
               </AppText>
             </View>
           </View>
@@ -83,9 +89,9 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, padding: 0},
   summary: {flexGrow: 1, padding: radii.card - radii.panel},
   labels: {paddingLeft: spacing.sm, paddingVertical: spacing.sm},
-  captionRow: {flexDirection: 'row', gap: spacing.xs},
-  typeIcon: {marginTop: 1},
-  caption: {flex: 1},
+  captionRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  contentSummary: {flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs},
+  contentText: {flexShrink: 1},
   menuButton: {position: 'absolute', top: 0, right: 0, padding: spacing.md},
   menuDisc: {
     padding: 5,

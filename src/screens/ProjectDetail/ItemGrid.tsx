@@ -41,6 +41,8 @@ export const ItemGrid: FC<ItemGridProps> = ({
     [items, selectedType],
   );
   const hasItems = items.length > 0;
+  // An empty state has an Add button of its own.
+  const hasFloatingButton = visibleItems.length > 0;
 
   const handleAddPress = () => {
     // The filter could otherwise hide the new item.
@@ -64,20 +66,19 @@ export const ItemGrid: FC<ItemGridProps> = ({
         }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          <NoItemsState
-            filteredType={hasItems ? selectedType : null}
-            onAddPress={handleAddPress}
-            onShowAllPress={() => setSelectedType(null)}
-          />
+          <NoItemsState filteredType={hasItems ? selectedType : null} onAddPress={handleAddPress} />
         }
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={3}
         contentContainerStyle={[
           styles.content,
-          {paddingBottom: insets.bottom + (hasItems ? FLOATING_BUTTON_CLEARANCE_PT : spacing.md)},
+          {
+            paddingBottom:
+              insets.bottom + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE_PT : spacing.md),
+          },
         ]}
       />
-      {hasItems && (
+      {hasFloatingButton && (
         <FloatingAddButton label="Add" bottomInset={insets.bottom} onPress={handleAddPress} />
       )}
     </>

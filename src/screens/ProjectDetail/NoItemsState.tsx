@@ -18,10 +18,9 @@ interface NoItemsStateProps {
   /** The filter that matched no item; null if the project is empty. */
   filteredType: ItemType | null;
   onAddPress: () => void;
-  onShowAllPress: () => void;
 }
 
-export const NoItemsState: FC<NoItemsStateProps> = ({filteredType, onAddPress, onShowAllPress}) =>
+export const NoItemsState: FC<NoItemsStateProps> = ({filteredType, onAddPress}) =>
   filteredType === null ? (
     <IllustratedEmptyState
       illustration={<ToolboxIllustration />}
@@ -34,6 +33,6 @@ export const NoItemsState: FC<NoItemsStateProps> = ({filteredType, onAddPress, o
       {...ADD_ON_ICONS[ADD_ONS_BY_ITEM_TYPE[filteredType].id]}
       title={FILTERED_TITLES[filteredType]}
       message="This project doesn’t have any yet.">
-      <Button label="Show all items" variant="tonal" onPress={onShowAllPress} />
+      <Button label="Add" icon={Plus} onPress={onAddPress} />
     </EmptyStateCard>
   );

@@ -39,7 +39,7 @@ export const ProjectDetailsCard: FC<ProjectDetailsCardProps> = ({project, onEdit
             <AppText
               variant="caption"
               color={colors.textOnDark}
-              numberOfLines={3}
+              numberOfLines={2}
               style={styles.text}>
               {text}
             </AppText>

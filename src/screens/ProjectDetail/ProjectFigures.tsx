@@ -5,11 +5,11 @@ import {KeyFigure} from '../../components/layout/KeyFigure';
 import {AppText} from '../../components/text/AppText';
 import {getProjectFloorArea} from '../../domain/getProjectFloorArea';
 import type {Item} from '../../domain/item';
+import {formatFloorArea} from '../../domain/length/formatFloorArea';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatCount';
-import {formatFloorArea} from './formatFloorArea';
 
 interface ProjectFiguresProps {
   items: readonly Item[];
@@ -38,7 +38,7 @@ export const ProjectFigures: FC<ProjectFiguresProps> = ({items}) => {
         <View style={styles.caveats}>
           <Info size={18} color={colors.accent} />
           <AppText variant="caption" color={colors.textOnDark} style={styles.caveatText}>
-            {caveats.join(' ')}
+            {caveats.join('\n')}
           </AppText>
         </View>
       )}

@@ -1,12 +1,5 @@
-import {getDistanceToSegment, subtractPoints, type Point} from './point';
-
-export interface Segment {
-  start: Point;
-  end: Point;
-}
-
-/** Segments that come closer than this are treated as touching. */
-const CONTACT_TOLERANCE = 1e-6;
+import {interpolatePoint, type Point} from './point';
+import {getCrossProduct, hasCrossing, isPointOnSegment, type Segment} from './segment';
 
 /** Maps any integer `index` into the range 0 to `count` - 1. */
 export function wrapIndex(index: number, count: number): number {
@@ -18,23 +11,9 @@ export function getEdges(vertices: readonly Point[]): Segment[] {
   return vertices.map((start, index) => ({start, end: vertices[(index + 1) % vertices.length]}));
 }
 
-export function getCrossProduct(first: Point, second: Point): number {
-  return first.x * second.y - first.y * second.x;
-}
-
 /** The shoelace formula. Positive for clockwise winding, since the y axis points down. */
 export function getSignedArea(vertices: readonly Point[]): number {
   return getEdges(vertices).reduce((sum, {start, end}) => sum + getCrossProduct(start, end), 0) / 2;
-}
-
-function hasEndsOnOppositeSides(segment: Segment, line: Segment): boolean {
-  const getSide = (point: Point) =>
-    getCrossProduct(subtractPoints(line.end, line.start), subtractPoints(point, line.start));
-  return getSide(segment.start) * getSide(segment.end) < -CONTACT_TOLERANCE;
-}
-
-function isPointOnSegment(point: Point, {start, end}: Segment): boolean {
-  return getDistanceToSegment(point, start, end) < CONTACT_TOLERANCE;
 }
 
 /** Returns true if any two of `edges` cross, touch away from a shared vertex, or fold back. */
@@ -46,10 +25,7 @@ function hasEdgeContact(vertices: readonly Point[], edges: readonly Segment[]): 
           vertexIndex !== edgeIndex &&
           vertexIndex !== (edgeIndex + 1) % vertices.length &&
           isPointOnSegment(vertex, edge),
-      ) ||
-      edges
-        .slice(edgeIndex + 1)
-        .some(other => hasEndsOnOppositeSides(edge, other) && hasEndsOnOppositeSides(other, edge)),
+      ) || edges.slice(edgeIndex + 1).some(other => hasCrossing(edge, other)),
   );
 }
 
@@ -59,4 +35,14 @@ export function isSimplePolygon(vertices: readonly Point[]): boolean {
 
 export function isSimplePolyline(vertices: readonly Point[]): boolean {
   return !hasEdgeContact(vertices, getEdges(vertices).slice(0, -1));
+}
+
+/** Counts the edges that cross a horizontal ray from `point`. */
+export function isPointInPolygon(point: Point, vertices: readonly Point[]): boolean {
+  const crossedEdges = getEdges(vertices).filter(
+    ({start, end}) =>
+      start.y > point.y !== end.y > point.y &&
+      interpolatePoint(start, end, (point.y - start.y) / (end.y - start.y)).x > point.x,
+  );
+  return crossedEdges.length % 2 === 1;
 }

@@ -44,6 +44,12 @@ export function validateOpening(
     : null;
 }
 
+/** Returns by how much `opening` is higher than the ceiling; 0 if it is not, or if either height is unset. */
+export function getCeilingOverflowMm({height}: Opening, {quantityInputs}: RoomPlanContent): number {
+  const ceilingHeight = quantityInputs?.ceilingHeight;
+  return height && ceilingHeight ? Math.max(0, height.valueMm - ceilingHeight.valueMm) : 0;
+}
+
 /** Returns the openings of wall `wallId`, in order from its start vertex. */
 export function getWallOpenings(openings: readonly Opening[], wallId: string): Opening[] {
   return openings

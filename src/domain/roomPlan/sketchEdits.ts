@@ -1,6 +1,7 @@
 import {createId} from '../../utils/createId';
 import {getDistance, type Point} from '../geometry/point';
-import {getEdges, isSimplePolygon, isSimplePolyline, type Segment} from '../geometry/polygon';
+import {getEdges, isSimplePolygon, isSimplePolyline} from '../geometry/polygon';
+import type {Segment} from '../geometry/segment';
 import {LIMITS} from '../limits';
 import type {RoomPlanContent, Wall} from './roomPlanContent';
 import {getNominalOutline} from './solveRoom';

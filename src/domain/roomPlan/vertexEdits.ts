@@ -1,4 +1,4 @@
-import {getDistance, interpolatePoint, scalePoint, type Point} from '../geometry/point';
+import {getDistance, scalePoint, type Point} from '../geometry/point';
 import {wrapIndex} from '../geometry/polygon';
 import {getOutlineVertices, type Opening, type RoomPlanContent, type Wall} from './roomPlanContent';
 import {createWall, validatePolygon, type SketchEditResult} from './sketchEdits';
@@ -40,12 +40,15 @@ export function moveVertex(
   return replaceWalls(content, walls, content.openings);
 }
 
-/** Inserts a vertex at the middle of wall `wallIndex`. Openings beyond it pass to the new wall. */
-export function splitWall(content: RoomPlanContent, wallIndex: number): SketchEditResult {
+/** Splits wall `wallIndex` with a vertex at `position`. Openings beyond it pass to the new wall. */
+export function insertVertex(
+  content: RoomPlanContent,
+  wallIndex: number,
+  position: Point,
+): SketchEditResult {
   const wall = content.walls[wallIndex];
-  const midpoint = interpolatePoint(wall.startVertex, wall.endVertex, 0.5);
-  const splitOffsetMm = Math.round(getDistance(wall.startVertex, midpoint));
-  const newWall = createWall({start: midpoint, end: wall.endVertex});
+  const splitOffsetMm = Math.round(getDistance(wall.startVertex, position));
+  const newWall = createWall({start: position, end: wall.endVertex});
   const walls = content.walls.flatMap(other =>
     other === wall ? [clearLength(wall), newWall] : other,
   );

@@ -26,17 +26,17 @@ export function countMeasuredWalls(content: RoomPlanContent): number {
 }
 
 /**
- * Returns the index of the first wall from `startIndex` onwards, wrapping, that needs a length, or
- * null if none does. A rectangle's wall needs none once its opposite is measured.
+ * Returns the index of the wall to measure once wall `measuredIndex` has its length, or null if no
+ * other wall needs one. A rectangle's wall needs none if its opposite is measured.
  */
 export function findNextWallIndex(
   {sketch, walls}: RoomPlanContent,
-  startIndex: number,
+  measuredIndex = -1,
 ): number | null {
   const isRectangle = walls.length === 4 && isRightAngled(snapSketch(sketch));
-  const isMeasured = (index: number) => walls[wrapIndex(index, walls.length)].lengthMm !== null;
+  const isMeasured = (index: number) => index === measuredIndex || walls[index].lengthMm !== null;
   const nextIndex = walls
-    .map((_, offset) => wrapIndex(startIndex + offset, walls.length))
-    .find(index => !isMeasured(index) && !(isRectangle && isMeasured(index + 2)));
+    .map((_, offset) => wrapIndex(measuredIndex + 1 + offset, walls.length))
+    .find(index => !isMeasured(index) && !(isRectangle && isMeasured(wrapIndex(index + 2, 4))));
   return nextIndex ?? null;
 }

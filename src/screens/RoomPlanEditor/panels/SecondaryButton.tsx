@@ -1,0 +1,15 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {FC} from 'react';
+import {Button} from '../../../components/controls/Button';
+import {buttonRowStyles} from '../../../components/controls/buttonRowStyles';
+
+interface SecondaryButtonProps {
+  label: string;
+  icon?: LucideIcon;
+  onPress: () => void;
+}
+
+/** A button in the row above a panel's main actions. */
+export const SecondaryButton: FC<SecondaryButtonProps> = props => (
+  <Button variant="outline" size="medium" style={buttonRowStyles.button} {...props} />
+);

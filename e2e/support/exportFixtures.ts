@@ -1,5 +1,7 @@
 import {readFileSync} from 'node:fs';
+import {createMeasuredRoom} from '../../dev/sample/sampleRooms';
 import {getItemFigures} from '../../src/domain/getItemFigures';
+import {getTemplateSketch} from '../../src/domain/roomPlan/roomTemplates';
 import {encodeRecord} from '../../src/services/storage/recordCodec';
 import {launchApp, restartApp, tapButton} from './app';
 
@@ -21,6 +23,11 @@ export function createMeasurementItem(title, labels, overrides = {}) {
     label,
   }));
   return {title, content: {type: 'measurement', readings}, ...overrides};
+}
+
+/** Returns an item for openSeededProject: a rectangle whose first walls have `lengthsMm`. */
+export function createRoomItem(title, lengthsMm) {
+  return {title, content: createMeasuredRoom(getTemplateSketch('rectangle'), lengthsMm)};
 }
 
 function encodeItem({content, hasPhoto = false, ...overrides}, index) {

@@ -1,8 +1,8 @@
 import {useMemo, useState, type FC} from 'react';
-import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {getItemPages} from '../../components/export/getItemPages';
 import {numberPages} from '../../components/export/page/createPages';
 import {usePageSetup} from '../../components/export/page/usePageSetup';
+import {FormatPicker} from '../../components/export/sheet/FormatPicker';
 import {PagePreview} from '../../components/export/sheet/PagePreview';
 import {ShareControls} from '../../components/export/sheet/ShareControls';
 import {SheetScreen} from '../../components/export/sheet/SheetScreen';
@@ -10,11 +10,6 @@ import {SheetBody} from '../../components/sheets/SheetBody';
 import {selectProject} from '../../core/library.slice';
 import {useAppSelector} from '../../hooks/useAppStore';
 import type {RootScreenProps, ROUTES} from '../../navigation/routes';
-
-const FORMAT_OPTIONS = [
-  {value: 'pdf', label: 'PDF'},
-  {value: 'png', label: 'Image'},
-] as const;
 
 export const ExportScreen: FC<RootScreenProps<typeof ROUTES.export>> = ({route}) => {
   const {document, unitSystem, projectId} = route.params;
@@ -32,12 +27,7 @@ export const ExportScreen: FC<RootScreenProps<typeof ROUTES.export>> = ({route})
         title="Export"
         isScrollable={false}
         headerAccessory={
-          <SegmentedControl
-            label="Format"
-            options={FORMAT_OPTIONS}
-            value={format}
-            onChange={setFormat}
-          />
+          <FormatPicker formats={['pdf', 'png']} value={format} onChange={setFormat} />
         }
         footer={
           <ShareControls

@@ -18,7 +18,7 @@ const renderRow = ({item: row}: {item: CsvRow}) => (
         {[row.measure, row.label].filter(Boolean).join(' · ')}
       </AppText>
       <AppText variant="caption" color={colors.textSecondary} numberOfLines={1}>
-        {row.itemTitle}
+        {row.itemTitle} · {row.source}
       </AppText>
     </View>
     <AppText variant="captionMedium">{row.value}</AppText>

@@ -1,13 +1,15 @@
-import {useContext, useState, type FC} from 'react';
+import X from 'lucide-react-native/icons/x';
+import {useState, type FC} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
+import {IconButton} from '../../components/controls/IconButton';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {ADD_ON_ICONS} from '../../components/layout/addOnIcons';
 import {IconTile} from '../../components/layout/IconTile';
 import {SheetBody} from '../../components/sheets/SheetBody';
-import {SheetContext} from '../../components/sheets/SheetContext';
 import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
 import type {Item} from '../../domain/item';
+import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatCount';
 
@@ -24,7 +26,6 @@ export const ItemChooserSheet: FC<ItemChooserSheetProps> = ({
   onConfirm,
   onCancel,
 }) => {
-  const sheetControls = useContext(SheetContext);
   const [itemIds, setItemIds] = useState(initialItemIds);
   const isEverySelected = itemIds.length === items.length;
 
@@ -44,33 +45,33 @@ export const ItemChooserSheet: FC<ItemChooserSheetProps> = ({
   };
 
   return (
-    // Close returns to the report instead of leaving the screen.
-    <SheetContext value={{...sheetControls, requestClose: onCancel}}>
-      <SheetBody
-        title="Choose items"
-        isScrollable={false}
-        headerAccessory={
+    <SheetBody
+      title="Choose items"
+      isScrollable={false}
+      headerAccessory={
+        <>
           <Button
             label={isEverySelected ? 'Clear all' : 'Select all'}
             variant="text"
             size="medium"
             onPress={() => setItemIds(isEverySelected ? [] : items.map(item => item.id))}
           />
-        }
-        footer={
-          <Button
-            label={
-              itemIds.length > 0
-                ? `Include ${formatCount(itemIds.length, 'item')}`
-                : 'Choose at least one item'
-            }
-            isDisabled={itemIds.length === 0}
-            onPress={() => onConfirm(itemIds)}
-          />
-        }>
-        <FlatList data={items} renderItem={renderItem} contentContainerStyle={styles.list} />
-      </SheetBody>
-    </SheetContext>
+          <IconButton icon={X} label="Close" color={colors.textSecondary} onPress={onCancel} />
+        </>
+      }
+      footer={
+        <Button
+          label={
+            itemIds.length > 0
+              ? `Include ${formatCount(itemIds.length, 'item')}`
+              : 'Choose at least one item'
+          }
+          isDisabled={itemIds.length === 0}
+          onPress={() => onConfirm(itemIds)}
+        />
+      }>
+      <FlatList data={items} renderItem={renderItem} contentContainerStyle={styles.list} />
+    </SheetBody>
   );
 };
 

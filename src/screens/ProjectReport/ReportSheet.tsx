@@ -1,28 +1,23 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {useMemo, useState, type FC} from 'react';
-import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {usePageSetup} from '../../components/export/page/usePageSetup';
 import type {ExportRequest} from '../../components/export/sheet/exportRequest';
+import {FormatPicker} from '../../components/export/sheet/FormatPicker';
 import {PagePreview} from '../../components/export/sheet/PagePreview';
 import {ShareControls} from '../../components/export/sheet/ShareControls';
 import {IconTile} from '../../components/layout/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {SheetBody} from '../../components/sheets/SheetBody';
 import type {Project} from '../../domain/project';
-import {getCsvRows} from '../../services/export/getCsvRows';
 import {colors} from '../../theme/colors';
 import {sizes} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatCount';
 import {CsvPreview} from './CsvPreview';
-import {ItemChooserSheet} from './ItemChooserSheet';
+import {getCsvRows} from './getCsvRows';
 import {getReportPages} from './getReportPages';
+import {ItemChooserSheet} from './ItemChooserSheet';
 import type {ReportItems} from './readReportItems';
-
-const FORMAT_OPTIONS = [
-  {value: 'pdf', label: 'PDF'},
-  {value: 'csv', label: 'CSV'},
-] as const;
 
 interface ReportSheetProps extends ReportItems {
   project: Project;
@@ -68,12 +63,7 @@ export const ReportSheet: FC<ReportSheetProps> = ({project, readableItems, unrea
       title="Share project"
       isScrollable={false}
       headerAccessory={
-        <SegmentedControl
-          label="Format"
-          options={FORMAT_OPTIONS}
-          value={format}
-          onChange={setFormat}
-        />
+        <FormatPicker formats={['pdf', 'csv']} value={format} onChange={setFormat} />
       }
       footer={<ShareControls key={format} request={request} />}>
       {request.format === 'csv' ? (

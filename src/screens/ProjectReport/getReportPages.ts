@@ -3,8 +3,8 @@ import {createPages, numberPages, type PageSetup} from '../../components/export/
 import type {NumberedPage} from '../../components/export/page/pageTypes';
 import type {Item} from '../../domain/item';
 import type {Project} from '../../domain/project';
-import type {ReportItem} from '../../services/export/reportItem';
 import {getSummaryBlocks} from './getSummaryBlocks';
+import type {ReportItem} from './readReportItems';
 
 /** Returns the summary in the default unit system, then each item's pages in its own. */
 export function getReportPages(

@@ -13,6 +13,7 @@ import {formatArea} from '../../domain/length/formatArea';
 import {markEstimate} from '../../domain/length/formatLength';
 import type {Project} from '../../domain/project';
 import {formatCount} from '../../utils/formatCount';
+import {sumNumbers} from '../../utils/sumNumbers';
 
 const DETAIL_COLUMNS: TableColumn[] = [{title: '', widthPt: 50}, {title: ''}];
 const ROOM_COLUMNS: TableColumn[] = [
@@ -51,7 +52,7 @@ function createTotalsBlock(
   return createFiguresBlock([
     ...(rooms.length > 0 ? roomFigures : []),
     {label: 'Items', value: String(items.length)},
-    {label: 'Readings', value: String(items.reduce((total, item) => total + item.readingCount, 0))},
+    {label: 'Readings', value: String(sumNumbers(items.map(item => item.readingCount)))},
   ]);
 }
 

@@ -1,8 +1,13 @@
 import {readItem} from '../../core/item.thunks';
 import {selectProjectItems} from '../../core/library.slice';
 import type {AppThunk} from '../../core/storeTypes';
-import type {Item} from '../../domain/item';
-import type {ReportItem} from '../../services/export/reportItem';
+import type {Item, ItemDocument} from '../../domain/item';
+
+/** A saved item with its content loaded. */
+export interface ReportItem {
+  item: Item;
+  document: ItemDocument;
+}
 
 export interface ReportItems {
   /** Oldest first, which is the order in which the site was measured. */

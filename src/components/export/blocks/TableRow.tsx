@@ -6,7 +6,7 @@ import {PageText} from '../page/PageText';
 
 const RULE_WIDTH_PT = 0.75;
 const CELL_PADDING_PT = 2.5;
-// Exceeds the padding and the rule, so that rounding a line up to whole pixels adds no height.
+// Exceeds the padding, so that rounding a line up to whole pixels adds no height.
 const ROW_SPACING_PT = 7;
 
 export interface LaidOutCell {
@@ -32,11 +32,9 @@ export const TableRow: FC<TableRowProps> = ({cells, isHeader, scale}) => (
   <View
     style={[
       styles.row,
-      isHeader && styles.header,
       {
         minHeight: getRowHeightPt(1) * scale,
         paddingVertical: CELL_PADDING_PT * scale,
-        borderBottomWidth: RULE_WIDTH_PT * scale,
       },
     ]}>
     {cells.map(({text, variant, color, align, widthPt}, columnIndex) => (
@@ -46,10 +44,19 @@ export const TableRow: FC<TableRowProps> = ({cells, isHeader, scale}) => (
         </PageText>
       </View>
     ))}
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        isHeader ? styles.headerRule : styles.rule,
+        {borderBottomWidth: RULE_WIDTH_PT * scale},
+      ]}
+    />
   </View>
 );
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', justifyContent: 'space-between', borderBottomColor: colors.border},
-  header: {borderBottomColor: colors.text},
+  row: {flexDirection: 'row', justifyContent: 'space-between'},
+  // The rule is an overlay, because a border rounded up to a pixel would add height to each row.
+  rule: {borderBottomColor: colors.border},
+  headerRule: {borderBottomColor: colors.text},
 });

@@ -68,5 +68,5 @@ export const PagePreview: FC<PagePreviewProps> = ({pages}) => {
 const styles = StyleSheet.create({
   pages: {alignItems: 'center'},
   page: {marginHorizontal: PAGE_GAP / 2, boxShadow: shadows.control},
-  zoomButton: {position: 'absolute', left: spacing.sm, bottom: spacing.sm},
+  zoomButton: {position: 'absolute', top: spacing.xs, right: spacing.xs},
 });

@@ -7,7 +7,7 @@ export type ExportRequest =
   | {format: 'csv'; nameParts: string[]; rows: CsvRow[]};
 
 export const EXPORT_FORMATS = {
-  pdf: {noun: 'PDF', mimeType: 'application/pdf'},
-  png: {noun: 'image', mimeType: 'image/png'},
-  csv: {noun: 'CSV', mimeType: 'text/csv'},
+  pdf: {label: 'PDF', noun: 'PDF', mimeType: 'application/pdf'},
+  png: {label: 'Image', noun: 'image', mimeType: 'image/png'},
+  csv: {label: 'CSV', noun: 'CSV', mimeType: 'text/csv'},
 } as const;

@@ -35,10 +35,16 @@ describe('readings', () => {
     ]);
   });
 
-  it('includes the readings of a mark-up', () => {
-    const readings = [createReadingFixture({valueMm: 900})];
+  it('labels a mark-up reading with the name of its shape', () => {
+    const reading = createReadingFixture({valueMm: 900});
+    const shapes = [
+      {kind: 'line', readingId: null},
+      {kind: 'line', readingId: reading.id},
+    ];
 
-    expect(getCells({type: 'markup', readings})).toEqual([['Reading', '1', '0.900', 'm', 'Typed']]);
+    expect(getCells({type: 'markup', shapes, readings: [reading]})).toEqual([
+      ['Reading', 'Line 2', '0.900', 'm', 'Typed'],
+    ]);
   });
 
   it.each([
@@ -57,6 +63,7 @@ describe('rooms', () => {
     expect(getCells(createRectangle([5200, 4100]))).toEqual([
       ['Floor area', '', '21.32', 'm²', 'Calculated'],
       ['Perimeter', '', '18.600', 'm', 'Calculated'],
+      ['Skirting', '', '18.600', 'm', 'Calculated'],
       ['Wall length', 'Wall A', '5.200', 'm', 'Typed'],
       ['Wall length', 'Wall B', '4.100', 'm', 'Typed'],
       ['Wall length', 'Wall C', '5.200', 'm', 'Calculated'],
@@ -103,15 +110,17 @@ describe('rooms', () => {
     ]);
   });
 
-  it('writes the ceiling height', () => {
+  it('writes the ceiling height and the wall areas that it gives', () => {
+    const room = createRectangle([5200, 4100]);
     const quantityInputs = {ceilingHeight: {valueMm: 2550}};
+    const openings = [
+      {wallId: room.walls[0].id, kind: 'door', widthMm: 1000, offsetMm: 0, height: {valueMm: 2000}},
+    ];
 
-    expect(getCells({...createRectangle([5200, 4100]), quantityInputs})).toContainEqual([
-      'Ceiling height',
-      '',
-      '2.550',
-      'm',
-      'Measured',
-    ]);
+    const cells = getCells({...room, quantityInputs, openings});
+
+    expect(cells).toContainEqual(['Ceiling height', '', '2.550', 'm', 'Measured']);
+    expect(cells).toContainEqual(['Wall area', '', '47.43', 'm²', 'Calculated']);
+    expect(cells).toContainEqual(['Wall area less openings', '', '45.43', 'm²', 'Calculated']);
   });
 });

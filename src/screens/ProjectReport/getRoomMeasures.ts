@@ -1,10 +1,11 @@
 import type {LengthUnit} from '../../domain/length/units';
-import {getRoomFigures, type RoomFigures} from '../../domain/roomPlan/getRoomFigures';
+import {getRoomQuantities} from '../../domain/quantities/getRoomQuantities';
+import {getRoomFigures} from '../../domain/roomPlan/getRoomFigures';
 import {getWallName} from '../../domain/roomPlan/getWallName';
 import {getWallOpenings} from '../../domain/roomPlan/openings';
 import type {OpeningKind, RoomPlanContent} from '../../domain/roomPlan/roomPlanContent';
-import {getAreaCells, getLengthCells, type CsvMeasure} from './csvRow';
-import {READING_SOURCE_NAMES} from './readingSourceNames';
+import {getAreaCells, getLengthCells, type CsvMeasure} from '../../services/export/csvRow';
+import {READING_SOURCE_NAMES} from '../../services/export/readingSourceNames';
 
 const OPENING_NAMES: Record<OpeningKind, string> = {door: 'Door', window: 'Window'};
 const EMPTY_VALUE_CELLS = {value: '', unit: ''};
@@ -13,23 +14,29 @@ function getCalculationSource(isEstimate: boolean): string {
   return isEstimate ? 'Estimated' : 'Calculated';
 }
 
-function getFigureMeasures(figures: RoomFigures | null, unit: LengthUnit): CsvMeasure[] {
-  if (!figures) {
+function getQuantityMeasures(content: RoomPlanContent, unit: LengthUnit): CsvMeasure[] {
+  const quantities = getRoomQuantities(content);
+  if (!quantities) {
     return [{measure: 'Floor area', label: '', ...EMPTY_VALUE_CELLS, source: 'Unfinished'}];
   }
-  const source = getCalculationSource(figures.isEstimate);
-  return [
-    {measure: 'Floor area', label: '', ...getAreaCells(figures.areaMm2, unit), source},
-    {measure: 'Perimeter', label: '', ...getLengthCells(figures.perimeterMm, unit), source},
+  const areas = Object.entries({
+    'Floor area': quantities.floorAreaMm2,
+    'Wall area': quantities.grossWallAreaMm2,
+    'Wall area less openings': quantities.netWallAreaMm2,
+  }).flatMap(([measure, areaMm2]) =>
+    areaMm2 === null ? [] : {measure, ...getAreaCells(areaMm2, unit)},
+  );
+  const lengths = [
+    {measure: 'Perimeter', ...getLengthCells(quantities.perimeterMm, unit)},
+    {measure: 'Skirting', ...getLengthCells(quantities.skirtingMm, unit)},
   ];
+  const source = getCalculationSource(quantities.isEstimate);
+  return [...areas, ...lengths].map(cells => ({...cells, label: '', source}));
 }
 
-function getWallMeasures(
-  {walls}: RoomPlanContent,
-  figures: RoomFigures | null,
-  unit: LengthUnit,
-): CsvMeasure[] {
-  return walls.map(({lengthMm, readingSource}, wallIndex) => {
+function getWallMeasures(content: RoomPlanContent, unit: LengthUnit): CsvMeasure[] {
+  const figures = getRoomFigures(content);
+  return content.walls.map(({lengthMm, readingSource}, wallIndex) => {
     const names = {measure: 'Wall length', label: `Wall ${getWallName(wallIndex)}`};
     if (lengthMm !== null && readingSource !== null) {
       return {
@@ -82,12 +89,11 @@ function getOpeningMeasures({walls, openings}: RoomPlanContent, unit: LengthUnit
 }
 
 export function getRoomMeasures(content: RoomPlanContent, unit: LengthUnit): CsvMeasure[] {
-  const figures = getRoomFigures(content);
   const ceilingHeightMm = content.quantityInputs?.ceilingHeight?.valueMm;
   return [
-    ...getFigureMeasures(figures, unit),
+    ...getQuantityMeasures(content, unit),
     ...getEnteredMeasures({'Ceiling height': ceilingHeightMm}, '', unit),
-    ...getWallMeasures(content, figures, unit),
+    ...getWallMeasures(content, unit),
     ...getOpeningMeasures(content, unit),
   ];
 }

@@ -7,7 +7,7 @@ import {clampToFrame, convertToFramePoints, convertToStoredPoints} from './photo
 import {findSnapEndpoint, snapToAxis, snapToEqualSides} from './snapping';
 import type {Drag, HandleDrag} from './startDrag';
 
-const MIN_SHAPE_SIZE_PT = 14;
+export const MIN_SHAPE_SIZE_PT = 14;
 const MIN_SIDE_PT = 8;
 const SIMPLIFY_TOLERANCE_PT = 1;
 

@@ -46,6 +46,11 @@ export const EMPTY_MARKUP_CONTENT: MarkupContent = {
   readings: [],
 };
 
+/** Returns a shape that has no points yet. */
+export function createShape(id: string, kind: ShapeKind, style: ShapeStyle): Shape {
+  return {id, kind, points: [], ...style, text: null, readingId: null};
+}
+
 export function getShapeReading(readings: readonly Reading[], shape: Shape): Reading | undefined {
   return readings.find(reading => reading.id === shape.readingId);
 }

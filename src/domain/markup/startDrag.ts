@@ -2,7 +2,7 @@ import {getDistance, type Point} from '../geometry/point';
 import {getCenter} from '../geometry/rectangle';
 import {findShapeAtPoint} from './findShapeAtPoint';
 import {filterLayout, type MarkupLayout} from './layOutMarkup';
-import type {Shape, ShapeKind, ShapeStyle} from './markupContent';
+import {createShape, type Shape, type ShapeKind, type ShapeStyle} from './markupContent';
 import {clampToFrame} from './photoFrame';
 import {getHandles, getLineEndpoints, getShapeBounds} from './shapeGeometry';
 import {findNearestPoint, findSnapEndpoint} from './snapping';
@@ -29,8 +29,8 @@ export interface DragContext {
   layout: MarkupLayout;
   tool: Tool;
   selectedShape: Shape | undefined;
-  /** The id and style that a new shape gets. */
-  newShape: ShapeStyle & {id: string};
+  newShapeId: string;
+  newShapeStyle: ShapeStyle;
 }
 
 export function isOnPhoto(point: Point, {frame}: MarkupLayout): boolean {
@@ -40,6 +40,12 @@ export function isOnPhoto(point: Point, {frame}: MarkupLayout): boolean {
 /** The freeform tool has none, because handles would catch the next stroke of a sketch. */
 export function hasHandles(tool: Tool): boolean {
   return tool !== 'freeform';
+}
+
+/** The text tool touches notes only, so that a note can be put on or inside another shape. */
+export function getTouchableLayout(layout: MarkupLayout, tool: Tool): MarkupLayout {
+  const noteIds = new Set(layout.shapes.filter(({kind}) => kind === 'text').map(({id}) => id));
+  return tool === 'text' ? filterLayout(layout, shapeId => noteIds.has(shapeId)) : layout;
 }
 
 function startResize(point: Point, shape: Shape, {frame, shapes}: MarkupLayout): Drag | null {
@@ -62,9 +68,11 @@ function startResize(point: Point, shape: Shape, {frame, shapes}: MarkupLayout):
 }
 
 /** Prefers the selected shape, so that one chosen from the list can be moved from under others. */
-function startMove(point: Point, {layout, selectedShape}: DragContext): Drag | null {
+function startMove(point: Point, {layout, tool, selectedShape}: DragContext): Drag | null {
   const selectedLayout = filterLayout(layout, shapeId => shapeId === selectedShape?.id);
-  const shape = findShapeAtPoint(selectedLayout, point) ?? findShapeAtPoint(layout, point);
+  const shape =
+    findShapeAtPoint(selectedLayout, point) ??
+    findShapeAtPoint(getTouchableLayout(layout, tool), point);
   return shape ? {kind: 'move', shape} : null;
 }
 
@@ -79,7 +87,7 @@ function startNewShape(point: Point, shape: Shape, {frame, shapes}: MarkupLayout
 
 /** Returns what a one-finger drag from the frame point `point` does, or null if it does nothing. */
 export function startDrag(point: Point, context: DragContext): Drag | null {
-  const {layout, tool, selectedShape, newShape} = context;
+  const {layout, tool, selectedShape, newShapeId, newShapeStyle} = context;
   const resizeDrag = selectedShape && hasHandles(tool) && startResize(point, selectedShape, layout);
   if (resizeDrag) {
     return resizeDrag;
@@ -87,6 +95,6 @@ export function startDrag(point: Point, context: DragContext): Drag | null {
   if (tool === 'select' || tool === 'text') {
     return startMove(point, context);
   }
-  const shape = {...newShape, kind: tool, points: [], text: null, readingId: null};
+  const shape = createShape(newShapeId, tool, newShapeStyle);
   return isOnPhoto(point, layout) ? startNewShape(point, shape, layout) : null;
 }

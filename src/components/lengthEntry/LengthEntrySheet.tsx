@@ -33,6 +33,8 @@ interface LengthEntrySheetProps {
   onSubmitLast?: (length: MeasuredLength) => void;
   /** Turns Close into Back, for a keypad that was opened from another sheet. */
   onBack?: () => void;
+  /** True if the sheet that opened the keypad holds unsaved input. */
+  hasUnsavedInput?: boolean;
   /** Shown above the field. */
   children?: ReactNode;
 }
@@ -48,6 +50,7 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
   onSubmit,
   onSubmitLast,
   onBack,
+  hasUnsavedInput,
   children,
 }) => {
   const {requestClose} = useContext(SheetContext);
@@ -117,7 +120,7 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
           onChange={form.setUnit}
         />
       }
-      hasUnsavedInput={form.text !== ''}
+      hasUnsavedInput={hasUnsavedInput || form.text !== ''}
       footer={footer}>
       {children}
       <LastReadingBanner laser={laser} lengthUnit={lengthUnit} />

@@ -14,7 +14,7 @@ import {useSketchEditing, type SketchEditing} from './useSketchEditing';
 import {useWallSelection} from './useWallSelection';
 
 type RoomPlanSheetState =
-  | {kind: 'wallList'}
+  | {kind: 'wallList' | 'quantities'}
   | {kind: 'wallLength' | 'wallMenu'; wallIndex: number}
   | {kind: 'opening'; wallIndex: number; opening: Opening};
 

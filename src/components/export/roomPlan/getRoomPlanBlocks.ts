@@ -4,6 +4,7 @@ import {analyzeRoom, type AnalyzedRoom} from '../../../domain/roomPlan/analyzeRo
 import {OPENING_KINDS, type RoomPlanContent} from '../../../domain/roomPlan/roomPlanContent';
 import {formatCount} from '../../../utils/formatCount';
 import {describeClosureGap, formatRoomFigures} from '../../drawing/roomPlan/roomPlanText';
+import {createQuantitiesBlock} from '../../quantities/createQuantitiesBlock';
 import {createFiguresBlock} from '../blocks/createFiguresBlock';
 import {createNoteBlock} from '../blocks/createNoteBlock';
 import {createPhotoBlock} from '../blocks/createPhotoBlock';
@@ -53,6 +54,7 @@ export function getRoomPlanBlocks(
       plan?.block ?? {rows: []},
       noteBlock,
       createWallTableBlock(room, context),
+      createQuantitiesBlock(content, context),
       createPhotoBlock(photoPath),
     ],
   };

@@ -1,3 +1,4 @@
+import Calculator from 'lucide-react-native/icons/calculator';
 import List from 'lucide-react-native/icons/list';
 import VectorSquare from 'lucide-react-native/icons/vector-square';
 import type {FC} from 'react';
@@ -59,6 +60,12 @@ export const RoomPanel: FC<RoomPanelProps> = ({editor}) => {
           variant="tonal"
           isDisabled={room.content.walls.length === 0}
           onPress={() => editor.openSheet({kind: 'wallList'})}
+          style={buttonRowStyles.button}
+        />
+        <Button
+          label="Quantities"
+          icon={Calculator}
+          onPress={() => editor.openSheet({kind: 'quantities'})}
           style={buttonRowStyles.button}
         />
       </View>

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {QuantitiesSheet} from '../quantities/QuantitiesSheet';
 import type {RoomPlanEditorState} from '../useRoomPlanEditor';
 import {OpeningSheet} from './OpeningSheet';
 import {WallLengthSheet} from './WallLengthSheet';
@@ -20,6 +21,15 @@ export const RoomPlanSheet: FC<RoomPlanSheetProps> = ({editor}) => {
       return <WallLengthSheet editor={editor} wallIndex={sheet.wallIndex} />;
     case 'opening':
       return <OpeningSheet editor={editor} wallIndex={sheet.wallIndex} opening={sheet.opening} />;
+    case 'quantities':
+      return (
+        <QuantitiesSheet
+          content={editor.document.content}
+          lengthUnit={editor.lengthUnit}
+          isReadOnly={editor.isReadOnly}
+          onEdit={editor.editContent}
+        />
+      );
     default:
       return null;
   }

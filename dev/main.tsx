@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {App} from '../App';
+import {suppressGhostClicks} from './browser/suppressGhostClicks';
 import {createPreview} from './createPreview';
 
 // A tall window stands for a phone with a notch and a home indicator; phone.css draws both.
@@ -8,6 +9,8 @@ const insets =
   window.innerHeight >= 700
     ? {top: 47, bottom: 28, left: 0, right: 0}
     : {top: 20, bottom: 0, left: 0, right: 0};
+
+suppressGhostClicks();
 
 const preview = await createPreview();
 window.preview = preview;

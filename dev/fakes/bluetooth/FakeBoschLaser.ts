@@ -71,6 +71,10 @@ export class FakeBoschLaser extends FakeLaser {
     this.sendEvent(BOSCH_MODES.distance, valueMm / 1000);
   }
 
+  sendArea(areaM2: number): void {
+    this.sendEvent(BOSCH_MODES.area, areaM2);
+  }
+
   hasBatteryReport(): boolean {
     return true;
   }

@@ -36,7 +36,7 @@ export const ConnectionBanner: FC<ConnectionBannerProps> = ({device}) => {
     };
     const message = isFirstConnection
       ? 'The first connection can take a minute.'
-      : 'Keep it switched on and close by.';
+      : 'Keep it on and nearby.';
     return (
       <Banner tone="primary" icon={BluetoothSearching} message={message} action={cancelAction} />
     );

@@ -60,7 +60,8 @@ export const DevicesScreen: FC = () => {
         {isBluetoothReady && <NearbyDevicesCard onSearchPress={restartSearch} />}
         <Button
           label={isBluetoothReady ? 'Can’t see your tool?' : 'Which tools work?'}
-          variant="tonal"
+          variant="outline"
+          icon={CircleQuestionMark}
           size="medium"
           onPress={openHelp}
           style={styles.helpButton}

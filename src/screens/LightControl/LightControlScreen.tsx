@@ -53,5 +53,5 @@ export const LightControlScreen: FC<RootScreenProps<typeof ROUTES.lightControl>>
 };
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: spacing.md, padding: spacing.md},
+  content: {flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.md},
 });

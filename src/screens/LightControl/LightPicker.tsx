@@ -4,18 +4,27 @@ import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import type {Device} from '../../domain/device';
 import {spacing} from '../../theme/metrics';
 
+// Keeps the start of the next light in view at a width of 320 pt.
+const MAX_LABEL_LENGTH = 20;
+
 interface LightPickerProps {
   lights: readonly Device[];
   selectedId: string;
   onSelect: (deviceId: string) => void;
 }
 
-/** Numbers lights that share a name, as two new Hue lamps do. */
+function truncateName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH).join('').trimEnd()}…`
+    : name;
+}
+
+/** Numbers lights that share a label, as two new Hue lamps do. */
 function getUniqueLabel(light: Device, lights: readonly Device[]): string {
-  const sameNameLights = lights.filter(({name}) => name === light.name);
-  return sameNameLights.length > 1
-    ? `${light.name} (${sameNameLights.indexOf(light) + 1})`
-    : light.name;
+  const label = truncateName(light.name);
+  const sameLabelLights = lights.filter(({name}) => truncateName(name) === label);
+  return sameLabelLights.length > 1 ? `${label} (${sameLabelLights.indexOf(light) + 1})` : label;
 }
 
 export const LightPicker: FC<LightPickerProps> = ({lights, selectedId, onSelect}) => (

@@ -23,14 +23,18 @@ export interface ScanListener {
 export interface BleLink {
   /** The signal given to `connect`. Timers that belong to the link must stop when it aborts. */
   readonly signal: AbortSignal;
-  /** Rejects if the link or one of its subscriptions fails before `signal` aborts. */
+  /** Rejects if the link or a subscription without `isOptional` fails before `signal` aborts. */
   readonly loss: Promise<never>;
   hasCharacteristic(uuid: string): boolean;
   isNotifiable(uuid: string): boolean;
   readValue(uuid: string): Promise<Uint8Array>;
   writeValue(uuid: string, bytes: Uint8Array): Promise<void>;
   /** Calls `listener` until `signal` aborts. Nothing confirms that the subscription is active. */
-  monitorValue(uuid: string, listener: (bytes: Uint8Array) => void): void;
+  monitorValue(
+    uuid: string,
+    listener: (bytes: Uint8Array) => void,
+    options?: {isOptional: boolean},
+  ): void;
   requestMtu(byteCount: number): Promise<void>;
 }
 

@@ -152,7 +152,8 @@ export class DeviceConnection {
     if (!driver) {
       throw new ConnectionError('unsupportedDevice', `Unknown driverId ${driverId}`);
     }
-    this.model.updateDevice({state: 'connecting'});
+    // The battery may have been changed since the previous link.
+    this.model.updateDevice({state: 'connecting', batteryPct: null});
     const timeoutMs = lastSeen === null ? FIRST_CONNECTION_TIMEOUT_MS : RECONNECTION_TIMEOUT_MS;
     const link = await this.transport.connect(id, timeoutMs, signal);
     const commands = await Promise.race([link.loss, driver.initializeLink(link, this.model)]);

@@ -13,7 +13,7 @@ export function monitorBatteryLevel(link: BleLink, reporter: DriverReporter): vo
     bytes => {
       reportLevel(bytes);
       if (link.isNotifiable(BATTERY_LEVEL_UUID)) {
-        link.monitorValue(BATTERY_LEVEL_UUID, reportLevel);
+        link.monitorValue(BATTERY_LEVEL_UUID, reportLevel, {isOptional: true});
       }
     },
     () => {

@@ -78,13 +78,17 @@ export class BlePlxLink implements BleLink {
     );
   }
 
-  monitorValue(uuid: string, listener: (bytes: Uint8Array) => void): void {
+  monitorValue(
+    uuid: string,
+    listener: (bytes: Uint8Array) => void,
+    {isOptional = false} = {},
+  ): void {
     if (this.signal.aborted) {
       return;
     }
     this.removeOnAbort(
       this.getCharacteristic(uuid).monitor((error, characteristic) => {
-        if (error) {
+        if (error && !isOptional) {
           // Any error ends the monitor, which would leave the device connected but silent.
           this.reportLoss(error);
         } else if (characteristic?.value && !this.signal.aborted) {

@@ -7,7 +7,7 @@ import {
   type Device,
   type State,
 } from 'react-native-ble-plx';
-import {throwIfAborted} from '../bluetooth/abortableTimers';
+import {throwIfAborted, waitForPromise} from '../bluetooth/abortableTimers';
 import type {
   Advertisement,
   BleLink,
@@ -29,6 +29,8 @@ const RADIO_STATES: Record<State, RadioState> = {
 };
 
 const SCAN_MODES = {lowLatency: PlxScanMode.LowLatency, balanced: PlxScanMode.Balanced};
+
+const CANCELLATION_TIMEOUT_MS = 5000;
 
 // The library rejects a clean-up call when there is nothing left to clean up.
 function ignoreError(): void {}
@@ -86,8 +88,8 @@ export class BlePlxTransport implements BleTransport {
 
   async connect(deviceId: string, timeoutMs: number, signal: AbortSignal): Promise<BleLink> {
     // Android rejects an attempt while the previous one is still closing.
-    await this.cancellations.get(deviceId);
-    throwIfAborted(signal);
+    const cancellation = this.cancellations.get(deviceId) ?? Promise.resolve();
+    await waitForPromise(cancellation, CANCELLATION_TIMEOUT_MS, signal);
     signal.addEventListener('abort', () => this.cancelConnection(deviceId));
     const device = await this.getManager().connectToDevice(deviceId, {timeout: timeoutMs});
     // On Android the native attempt starts late, so an early cancellation can miss it.

@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    // Android drops the radius of a view that gains a background after mounting.
     backgroundColor: colors.surface,
   },
   selectedIndicator: {backgroundColor: colors.primaryTint},

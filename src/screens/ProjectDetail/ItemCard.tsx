@@ -11,6 +11,7 @@ import type {Item} from '../../domain/item';
 import {formatFloorArea} from '../../domain/length/formatFloorArea';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useAppStore';
+import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 import {EDITOR_ROUTES} from '../../navigation/routes';
 import {colors} from '../../theme/colors';
 import {radii, shadows, spacing} from '../../theme/metrics';
@@ -37,6 +38,7 @@ interface ItemCardProps {
 
 export const ItemCard = memo<ItemCardProps>(({item, onMenuPress}) => {
   const navigation = useAppNavigation();
+  const {isNarrow} = useScreenSizeClass();
   const addOn = ADD_ONS_BY_ITEM_TYPE[item.type];
   const isReadOnly = !useAppSelector(state => selectIsAddOnEnabled(state, addOn.id));
   const TypeIcon = ADD_ON_ICONS[addOn.id].icon;
@@ -55,7 +57,7 @@ export const ItemCard = memo<ItemCardProps>(({item, onMenuPress}) => {
           style={styles.summary}>
           <ItemThumbnail item={item} isReadOnly={isReadOnly} />
           <View style={styles.labels}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={isNarrow && styles.narrowTitle}>
               {item.title}
             </AppText>
             <View style={styles.captionRow}>
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, padding: 0},
   summary: {flexGrow: 1, padding: radii.card - radii.panel},
   labels: {paddingLeft: spacing.sm, paddingVertical: spacing.sm},
+  narrowTitle: {fontSize: 14, lineHeight: 20},
   captionRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   contentSummary: {flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs},
   contentText: {flexShrink: 1},

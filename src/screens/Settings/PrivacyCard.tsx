@@ -12,7 +12,7 @@ export const PrivacyCard: FC = () => {
     <SettingsCard title="Privacy" description="Your work is kept on this phone, with no account.">
       <SwitchRow
         label="Crash reporting"
-        description="If the app goes wrong, send us the error and your phone’s model through Sentry, so we can fix it. Never project names, photos or readings."
+        description="If the app goes wrong, tell us where it failed, with the app and system versions, through Sentry. Never project names, photos or readings."
         isOn={settings.crashReporting}
         onChange={crashReporting => dispatch(updateSettings({crashReporting}))}
       />

@@ -82,6 +82,22 @@ for (const [scriptName, character] of Object.entries({
   });
 }
 
+test('keeps a full page of fractions above the footer in the smallest preview', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openExport(
+    page,
+    createMeasurementItem('Studs', Array(26).fill('Centre'), {unitSystem: 'imperial'}),
+  );
+
+  const preview = page.getByRole('group', {name: 'Preview'});
+  // A trial tap waits for the end of the sheet's entrance.
+  await preview.tap({trial: true});
+  const lastLabel = await preview.getByText('Centre').last().boundingBox();
+  const footer = await preview.getByText('Page 1 of 1').boundingBox();
+
+  expect(lastLabel.y + lastLabel.height).toBeLessThan(footer.y);
+});
+
 test('shares a report with a summary and a page per item', async ({page}) => {
   await openSeededProject(page, [createRoomItem('Kitchen', [5200, 4100]), WORKTOP]);
   await tapButton(page, 'Share project');

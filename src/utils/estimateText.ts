@@ -5,7 +5,7 @@ const CHARACTER_WIDTHS_EM: [pattern: RegExp, widthEm: number][] = [
   [/["1frt]/, 0.44],
   [/[%@MWmw]/, 1.08],
   [/[0-9a-z]/, 0.68],
-  [/[!-~]/, 0.8],
+  [/[!-~≈]/, 0.8],
   // CJK and Hangul.
   [/[\u2E80-\uD7AF]/, 1.02],
   // Other alphabets, up to Hebrew and Arabic.

@@ -1,13 +1,13 @@
+import {OPENING_NAMES} from '../../components/drawing/roomPlan/roomPlanText';
 import type {LengthUnit} from '../../domain/length/units';
 import {getRoomQuantities} from '../../domain/quantities/getRoomQuantities';
 import {getRoomFigures} from '../../domain/roomPlan/getRoomFigures';
 import {getWallName} from '../../domain/roomPlan/getWallName';
 import {getWallOpenings} from '../../domain/roomPlan/openings';
-import type {OpeningKind, RoomPlanContent} from '../../domain/roomPlan/roomPlanContent';
+import type {RoomPlanContent} from '../../domain/roomPlan/roomPlanContent';
 import {getAreaCells, getLengthCells, type CsvMeasure} from '../../services/export/csvRow';
 import {READING_SOURCE_NAMES} from '../../services/export/readingSourceNames';
 
-const OPENING_NAMES: Record<OpeningKind, string> = {door: 'Door', window: 'Window'};
 const EMPTY_VALUE_CELLS = {value: '', unit: ''};
 
 function getCalculationSource(isEstimate: boolean): string {

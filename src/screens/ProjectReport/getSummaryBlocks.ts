@@ -9,8 +9,7 @@ import type {PageBlock, PageContent, PageContext} from '../../components/export/
 import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
 import {getProjectFloorArea} from '../../domain/getProjectFloorArea';
 import type {FloorArea, Item} from '../../domain/item';
-import {formatArea} from '../../domain/length/formatArea';
-import {markEstimate} from '../../domain/length/formatLength';
+import {formatFloorArea} from '../../domain/length/formatFloorArea';
 import type {Project} from '../../domain/project';
 import {formatCount} from '../../utils/formatCount';
 import {sumNumbers} from '../../utils/sumNumbers';
@@ -31,10 +30,8 @@ export interface ContentsEntry {
   firstPageNumber: number;
 }
 
-function formatFloorArea(floorArea: FloorArea | null, {unitSystem}: PageContext): string {
-  return floorArea
-    ? markEstimate(formatArea(floorArea.areaMm2, unitSystem), floorArea.isEstimate)
-    : '—';
+function formatOptionalArea(floorArea: FloorArea | null, {unitSystem}: PageContext): string {
+  return floorArea ? formatFloorArea(floorArea, unitSystem) : '—';
 }
 
 function createTotalsBlock(
@@ -45,7 +42,7 @@ function createTotalsBlock(
   const roomFigures = [
     {
       label: 'Total floor area',
-      value: formatFloorArea(getProjectFloorArea(rooms).floorArea, context),
+      value: formatOptionalArea(getProjectFloorArea(rooms).floorArea, context),
     },
     {label: 'Rooms', value: String(rooms.length)},
   ];
@@ -76,12 +73,12 @@ function createDetailsBlock({client, address, notes}: Project, context: PageCont
 function createRoomsBlock(rooms: readonly Item[], context: PageContext): PageBlock {
   const rows = rooms.map(({title, floorArea}): TableCell[] => [
     title,
-    floorArea ? formatFloorArea(floorArea, context) : {text: 'Unfinished', emphasis: 'muted'},
+    floorArea ? formatOptionalArea(floorArea, context) : {text: 'Unfinished', emphasis: 'muted'},
   ]);
   if (rooms.length > 1) {
     rows.push([
       {text: 'Total', emphasis: 'strong'},
-      {text: formatFloorArea(getProjectFloorArea(rooms).floorArea, context), emphasis: 'strong'},
+      {text: formatOptionalArea(getProjectFloorArea(rooms).floorArea, context), emphasis: 'strong'},
     ]);
   }
   return createTableBlock(ROOM_COLUMNS, rows, context);

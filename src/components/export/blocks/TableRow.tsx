@@ -5,9 +5,7 @@ import {PAGE_TEXT_VARIANTS} from '../page/pageMetrics';
 import {PageText} from '../page/PageText';
 
 const RULE_WIDTH_PT = 0.75;
-const CELL_PADDING_PT = 2.5;
-// Exceeds the padding, so that rounding a line up to whole pixels adds no height.
-const ROW_SPACING_PT = 7;
+const CELL_PADDING_PT = 3.5;
 
 export interface LaidOutCell {
   text: string;
@@ -19,22 +17,25 @@ export interface LaidOutCell {
 }
 
 export function getRowHeightPt(lineCount: number): number {
-  return lineCount * PAGE_TEXT_VARIANTS.body.lineHeightPt + ROW_SPACING_PT;
+  return lineCount * PAGE_TEXT_VARIANTS.body.lineHeightPt + 2 * CELL_PADDING_PT;
 }
 
 interface TableRowProps {
   cells: readonly LaidOutCell[];
+  lineCount: number;
   isHeader: boolean;
   scale: number;
 }
 
-export const TableRow: FC<TableRowProps> = ({cells, isHeader, scale}) => (
+export const TableRow: FC<TableRowProps> = ({cells, lineCount, isHeader, scale}) => (
   <View
     style={[
       styles.row,
       {
         minHeight: getRowHeightPt(1) * scale,
-        paddingVertical: CELL_PADDING_PT * scale,
+        paddingTop: CELL_PADDING_PT * scale,
+        // minHeight pads a single line, so that rounding it up to whole pixels adds no height.
+        paddingBottom: (lineCount > 1 ? CELL_PADDING_PT : 0) * scale,
       },
     ]}>
     {cells.map(({text, variant, color, align, widthPt}, columnIndex) => (

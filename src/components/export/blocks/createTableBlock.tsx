@@ -60,7 +60,14 @@ function createPageRows(cells: readonly LaidOutCell[], isHeader: boolean): PageR
         .map(cell => cell.text)
         .filter(Boolean)
         .join(' '),
-      renderContent: scale => <TableRow cells={rowCells} isHeader={isHeader} scale={scale} />,
+      renderContent: scale => (
+        <TableRow
+          cells={rowCells}
+          lineCount={endIndex - startIndex}
+          isHeader={isHeader}
+          scale={scale}
+        />
+      ),
     });
   }
   return rows;

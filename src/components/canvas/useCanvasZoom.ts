@@ -8,6 +8,8 @@ import type {Rectangle} from '../../domain/geometry/rectangle';
 import {clampTransform, IDENTITY_TRANSFORM, zoomTransform} from './canvasTransform';
 
 const RESET_DURATION_MS = 180;
+/** Zooming fully out refits the content. A two-finger pan changes the span by less than this. */
+const MAX_REFIT_PINCH_SCALE = 0.8;
 
 interface CanvasZoomOptions {
   viewportSize: Size;
@@ -58,7 +60,12 @@ export function useCanvasZoom({
         const zoomed = zoomTransform(liveTransform.get(), scaleChange, focalPoint.get());
         liveTransform.set(clampTransform(zoomed, bounds, viewportSize));
       })
-      .onEnd(() => scheduleOnRN(setSettledTransform, liveTransform.get()));
+      .onEnd(({scale: pinchScale}) => {
+        if (liveTransform.get().scale === 1 && pinchScale < MAX_REFIT_PINCH_SCALE) {
+          liveTransform.set(IDENTITY_TRANSFORM);
+        }
+        scheduleOnRN(setSettledTransform, liveTransform.get());
+      });
 
     const pan = Gesture.Pan()
       .withTestId('canvas-pan')

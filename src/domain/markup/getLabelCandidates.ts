@@ -51,9 +51,10 @@ function getLineCandidates(line: Shape, size: Size, frame: PhotoFrame): Rectangl
   const boxesOnLine = ON_LINE_FRACTIONS.map(fraction =>
     createBox(interpolatePoint(endpoints[0], endpoints[1], fraction), size, frame),
   );
-  const boxesBesideLine = getCentersBesideLine(endpoints, size, gap).map(center =>
-    createBox(center, size, frame),
-  );
+  // The wider gap clears another label that lies on the line.
+  const boxesBesideLine = [gap, gap + size.height / 2]
+    .flatMap(sideGap => getCentersBesideLine(endpoints, size, sideGap))
+    .map(center => createBox(center, size, frame));
   const boxesOffLine = [
     ...boxesBesideLine,
     ...getOuterCandidates(getBounds(endpoints), size, frame),

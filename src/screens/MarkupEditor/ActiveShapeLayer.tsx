@@ -45,6 +45,13 @@ export const ActiveShapeLayer: FC<ActiveShapeLayerProps> = ({
   return (
     <>
       <FrameLayer viewport={viewport}>
+        {outlinedShape && (
+          <SelectionHandles
+            shape={outlinedShape}
+            frame={frame}
+            isResizable={hasHandles(editor.tool)}
+          />
+        )}
         {dragPreview ? (
           <MarkupDrawing layout={layOutDrag(dragPreview.shape)} region={visibleRegion} />
         ) : (
@@ -55,13 +62,6 @@ export const ActiveShapeLayer: FC<ActiveShapeLayerProps> = ({
               isSelected
             />
           )
-        )}
-        {outlinedShape && (
-          <SelectionHandles
-            shape={outlinedShape}
-            frame={frame}
-            isResizable={hasHandles(editor.tool)}
-          />
         )}
       </FrameLayer>
       {dragPreview?.focusPoint && (

@@ -19,6 +19,7 @@ export const FrameLayer: FC<FrameLayerProps> = ({
 }) => (
   <Animated.View style={[StyleSheet.absoluteFill, zoom.animatedStyle]}>
     <View
+      testID="frame-layer"
       style={[
         styles.frame,
         {

@@ -23,7 +23,7 @@ export const MarkListSheet: FC<MarkListSheetProps> = ({editor}) => (
         <EmptyState
           icon={PencilRuler}
           title="No marks yet"
-          message="Lines, shapes and notes on the photo are listed here."
+          message="Whatever you draw is listed here."
         />
       }
       windowSize={3}

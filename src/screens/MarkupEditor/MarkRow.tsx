@@ -64,7 +64,7 @@ export const MarkRow: FC<MarkRowProps> = ({editor, mark: {name, shape, reading}}
       </Touchable>
       <IconButton
         icon={EllipsisVertical}
-        label={`More for ${name}`}
+        label={`Options for ${name}`}
         color={colors.textSecondary}
         onPress={() => editor.openSheet({kind: 'markMenu', shape})}
       />

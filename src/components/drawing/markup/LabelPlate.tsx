@@ -16,7 +16,7 @@ export const LabelPlate = memo<LabelPlateProps>(
     const {lineHeightEm, paddingXEm, paddingYEm} = LABEL_METRICS;
     const LabelText = isNote ? AppText : LengthText;
     return (
-      <View style={[styles.box, {left: x, top: y, width, height}]}>
+      <View testID="label-box" style={[styles.box, {left: x, top: y, width, height}]}>
         <View
           style={[
             styles.plate,

@@ -3,8 +3,12 @@ import {StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Rectangle} from '../../../domain/geometry/rectangle';
 import type {MarkupLayout} from '../../../domain/markup/layOutMarkup';
+import {expandRectangle} from '../../../domain/markup/rectangles';
 import {LabelPlate} from './LabelPlate';
 import {ShapeStroke} from './ShapeStroke';
+
+/** In mark units. It keeps the arrowheads of a line along the photo's edge whole. */
+const STROKE_OVERHANG = 11;
 
 interface MarkupDrawingProps {
   layout: MarkupLayout;
@@ -16,7 +20,10 @@ interface MarkupDrawingProps {
 /** Draws strokes and labels. The parent's top-left vertex must be that of the photo. */
 export const MarkupDrawing = memo<MarkupDrawingProps>(({layout, region, isSelected = false}) => {
   const {frame, shapes, labels} = layout;
-  const {x, y, ...size} = region ?? {x: 0, y: 0, ...frame};
+  const {x, y, ...size} = expandRectangle(
+    region ?? {x: 0, y: 0, ...frame},
+    STROKE_OVERHANG * frame.markScale,
+  );
   // Svg truncates its size to integers, which would rescale a fractional viewBox.
   const width = Math.ceil(size.width);
   const height = Math.ceil(size.height);

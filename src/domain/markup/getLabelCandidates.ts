@@ -48,9 +48,11 @@ function getLineCandidates(line: Shape, size: Size, frame: PhotoFrame): Rectangl
   const isClearOfEndpoints = (box: Rectangle, clearance: number) =>
     !endpoints.some(endpoint => containsPoint(expandRectangle(box, clearance), endpoint));
 
-  const boxesOnLine = ON_LINE_FRACTIONS.map(fraction =>
-    createBox(interpolatePoint(endpoints[0], endpoints[1], fraction), size, frame),
-  );
+  const boxesOnLine = [
+    ...ON_LINE_FRACTIONS.map(fraction => interpolatePoint(endpoints[0], endpoints[1], fraction)),
+    // Off center but still on the line, so that close parallel lines keep their own labels.
+    ...getCentersBesideLine(endpoints, size, -size.height / 4),
+  ].map(center => createBox(center, size, frame));
   // The wider gap clears another label that lies on the line.
   const boxesBesideLine = [gap, gap + size.height / 2]
     .flatMap(sideGap => getCentersBesideLine(endpoints, size, sideGap))

@@ -62,6 +62,16 @@ it('separates the labels of two lines that cross at their midpoints', () => {
   expect(hasOverlap(first, second)).toBe(false);
 });
 
+it('keeps a label on its own line next to a close parallel line', () => {
+  const [first, second] = layOutLabels([
+    createMeasuredLine([0.25, 0.5], [0.75, 0.5]),
+    createMeasuredLine([0.25, 0.55], [0.75, 0.55]),
+  ]);
+
+  expect(hasOverlap(first, second)).toBe(false);
+  expect(containsPoint(second, {x: 200, y: 220})).toBe(true);
+});
+
 it('moves a value away from a note', () => {
   const [first, second] = layOutLabels([
     createMeasuredLine([0.1, 0.5], [0.9, 0.5]),

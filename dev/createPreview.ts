@@ -10,6 +10,7 @@ import {IndexedDbFileSystem} from './browser/IndexedDbFileSystem';
 import {IndexedDbKeyValueStorage} from './browser/IndexedDbKeyValueStorage';
 import {FakeBluetooth} from './fakes/bluetooth/FakeBluetooth';
 import {persistFakeBluetooth} from './fakes/bluetooth/persistFakeBluetooth';
+import {loadSampleJob} from './sample/loadSampleJob';
 import {writeSettings} from './sample/writeSettings';
 
 /** The preview's services, and the controls that the panel and the browser tests use. */
@@ -19,6 +20,7 @@ export interface Preview {
   faults: FaultInjector;
   bluetooth: FakeBluetooth;
   writeSettings(overrides: Partial<Settings>): Promise<void>;
+  loadSampleJob(): Promise<void>;
   deleteAllData(): Promise<void>;
 }
 
@@ -37,28 +39,31 @@ export async function createPreview(): Promise<Preview> {
   const fileSystem = await IndexedDbFileSystem.openDatabase();
   const countryCode = new Intl.Locale(navigator.language).maximize().region ?? 'GB';
 
-  return {
-    services: {
-      deviceGateway: new BleDeviceGateway(bluetooth.transport, permissions),
-      keyValueStorage,
-      fileSystem,
-      permissions,
-      photoPicker: new BrowserPhotoPicker(permissions),
-      viewCapture: canvasViewCapture,
-      shareSheet: new DownloadShareSheet(faults),
-      crashReporter: {capture: error => console.warn(error), enable: () => {}},
-      haptics: {playTick: () => {}},
-      keepAwake: {setEnabled: () => {}},
-      locale: {
-        getUnitSystem: () => (countryCode === 'US' ? 'imperial' : 'metric'),
-        getCountryCode: () => countryCode,
-      },
-      splash: {hide: async () => {}},
+  const services: AppServices = {
+    deviceGateway: new BleDeviceGateway(bluetooth.transport, permissions),
+    keyValueStorage,
+    fileSystem,
+    permissions,
+    photoPicker: new BrowserPhotoPicker(permissions),
+    viewCapture: canvasViewCapture,
+    shareSheet: new DownloadShareSheet(faults),
+    crashReporter: {capture: error => console.warn(error), enable: () => {}},
+    haptics: {playTick: () => {}},
+    keepAwake: {setEnabled: () => {}},
+    locale: {
+      getUnitSystem: () => (countryCode === 'US' ? 'imperial' : 'metric'),
+      getCountryCode: () => countryCode,
     },
+    splash: {hide: async () => {}},
+  };
+
+  return {
+    services,
     permissions,
     faults,
     bluetooth,
     writeSettings: overrides => writeSettings(keyValueStorage, overrides),
+    loadSampleJob: () => loadSampleJob(services),
     async deleteAllData() {
       localStorage.clear();
       await Promise.all([keyValueStorage.deleteAllRecords(), fileSystem.deleteAllFiles()]);

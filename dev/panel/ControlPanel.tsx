@@ -68,6 +68,9 @@ export const ControlPanel: FC<ControlPanelProps> = ({preview, onRestart}) => {
           ))}
         </PanelSection>
         <PanelSection title="Data">
+          <button onClick={() => void preview.loadSampleJob().then(onRestart)}>
+            Load a sample job
+          </button>
           <button onClick={onRestart}>Restart app</button>
           <button
             className="destructive"

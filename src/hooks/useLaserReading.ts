@@ -3,9 +3,8 @@ import {useEffect, useState} from 'react';
 import {selectIsLaserConnected} from '../core/devices.slice';
 import type {LaserReading} from '../domain/device';
 import type {MeasuredLength} from '../domain/length/measuredLength';
-import {ROUTES} from '../navigation/routes';
-import {useAppNavigation} from './useAppNavigation';
 import {useAppSelector} from './useAppStore';
+import {useOpenDevices} from './useOpenDevices';
 import {useSerialHandler} from './useSerialHandler';
 import {useServices} from './useServices';
 
@@ -36,7 +35,7 @@ export function useLaserReading({
   onLength,
 }: LaserReadingOptions): LaserControls {
   const {deviceGateway, haptics} = useServices();
-  const navigation = useAppNavigation();
+  const openDevices = useOpenDevices();
   const isFocused = useIsFocused();
   const isLaserConnected = useAppSelector(selectIsLaserConnected);
   const [isWaiting, setIsWaiting] = useState(false);
@@ -67,8 +66,7 @@ export function useLaserReading({
   return {
     isWaiting,
     lastReading,
-    requestReading: () =>
-      isLaserConnected ? setIsWaiting(true) : navigation.navigate(ROUTES.devices),
+    requestReading: () => (isLaserConnected ? setIsWaiting(true) : openDevices()),
     cancelRequest: () => setIsWaiting(false),
     acceptLastReading: () => lastReading && recordLength(lastReading),
     dismissLastReading: () => setLastReading(null),

@@ -1,4 +1,5 @@
 import type {FloorArea, Item} from './item';
+import {sumNumbers} from '../utils/sumNumbers';
 
 interface ProjectFloorArea {
   /** Null if no room plan has an area. An estimate if the area of any room is one. */
@@ -12,7 +13,7 @@ export function getProjectFloorArea(items: readonly Item[]): ProjectFloorArea {
   const rooms = items.filter(item => item.type === 'roomplan');
   const areas = rooms.flatMap(room => room.floorArea ?? []);
   const totalArea = {
-    areaMm2: areas.reduce((totalMm2, area) => totalMm2 + area.areaMm2, 0),
+    areaMm2: sumNumbers(areas.map(area => area.areaMm2)),
     isEstimate: areas.some(area => area.isEstimate),
   };
   return {

@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors} from '../../theme/colors';
 import {radii, shadows, sizes} from '../../theme/metrics';
 import {Touchable} from './Touchable';
@@ -23,15 +23,19 @@ export const IconButton: FC<IconButtonProps> = ({
   color = colors.text,
   isRaised,
   isDisabled,
-}) => (
-  <Touchable
-    aria-label={label}
-    disabled={isDisabled}
-    onPress={() => onPress()}
-    style={[styles.button, isRaised && styles.raised]}>
-    <Icon size={isRaised ? sizes.smallIcon : sizes.icon} color={color} />
-  </Touchable>
-);
+}) => {
+  const button = (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}>
+      <Icon size={isRaised ? sizes.smallIcon : sizes.icon} color={color} />
+    </Touchable>
+  );
+  // The disc is a separate view, because on Android a canvas gesture passes through a disabled one.
+  return isRaised ? <View style={styles.disc}>{button}</View> : button;
+};
 
 const styles = StyleSheet.create({
   button: {
@@ -39,7 +43,6 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
   },
-  raised: {backgroundColor: colors.surface, boxShadow: shadows.control},
+  disc: {borderRadius: radii.pill, backgroundColor: colors.surface, boxShadow: shadows.control},
 });

@@ -30,29 +30,32 @@ export const SegmentedControl = <Value,>({
   onChange,
   backdrop = 'surface',
 }: SegmentedControlProps<Value>): ReactNode => (
-  <View
-    role="radiogroup"
-    aria-label={label}
-    style={[styles.track, {backgroundColor: BACKDROP_COLORS[backdrop].track}]}>
-    {options.map(option => {
-      const isSelected = option.value === value;
-      return (
-        <Touchable
-          key={option.label}
-          role="radio"
-          aria-checked={isSelected}
-          onPress={() => onChange(option.value)}
-          style={styles.segment}>
-          <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-            <AppText
-              variant="captionMedium"
-              color={isSelected ? colors.text : BACKDROP_COLORS[backdrop].label}>
-              {option.label}
-            </AppText>
-          </View>
-        </Touchable>
-      );
-    })}
+  // Without the wrapper, Yoga lets the growing segments widen the track to fill a parent row.
+  <View>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, {backgroundColor: BACKDROP_COLORS[backdrop].track}]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}>
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <AppText
+                variant="captionMedium"
+                color={isSelected ? colors.text : BACKDROP_COLORS[backdrop].label}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
   </View>
 );
 

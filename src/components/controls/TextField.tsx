@@ -1,5 +1,5 @@
-import {useState, type FC, type ReactNode} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {useEffect, useRef, useState, type FC, type ReactNode} from 'react';
+import {Platform, StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {colors} from '../../theme/colors';
 import {fonts, MAX_FONT_SCALE} from '../../theme/fonts';
 import {radii, sizes, spacing} from '../../theme/metrics';
@@ -7,6 +7,8 @@ import {AppText} from '../text/AppText';
 import {ErrorText} from '../text/ErrorText';
 
 const BORDER_WIDTH_PT = 2;
+// Android shows no keyboard for a field that is focused before its sheet's window has the focus.
+const ANDROID_FOCUS_DELAY_MS = 200;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -23,9 +25,20 @@ export const TextField: FC<TextFieldProps> = ({
   error,
   leading,
   trailing,
+  autoFocus,
   ...inputProps
 }) => {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+
+  useEffect(() => {
+    if (isFocusDelayed) {
+      const timeoutId = setTimeout(() => inputRef.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [isFocusDelayed]);
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -41,6 +54,8 @@ export const TextField: FC<TextFieldProps> = ({
         ]}>
         {leading}
         <TextInput
+          ref={inputRef}
+          autoFocus={autoFocus && !isFocusDelayed}
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}

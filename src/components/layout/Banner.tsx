@@ -6,6 +6,7 @@ import {tones, type Tone} from '../../theme/colors';
 import {radii, sizes, spacing} from '../../theme/metrics';
 import {Button} from '../controls/Button';
 import {LengthText} from '../text/LengthText';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface BannerProps {
   tone: Tone;
@@ -21,26 +22,28 @@ export const Banner: FC<BannerProps> = ({
   icon: Icon = CircleAlert,
   action,
   style,
-}) => (
-  <View
-    style={[
-      styles.banner,
-      action && styles.bannerWithAction,
-      {backgroundColor: tones[tone].background},
-      style,
-    ]}>
-    <Icon size={sizes.smallIcon} color={tones[tone].foreground} />
-    <LengthText
-      role="alert"
-      aria-live="polite"
-      variant="captionMedium"
-      color={tones[tone].foreground}
-      style={styles.message}>
-      {message}
-    </LengthText>
-    {action && <Button variant="text" size="medium" {...action} />}
-  </View>
-);
+}) => {
+  useAnnouncement(message);
+  return (
+    <View
+      style={[
+        styles.banner,
+        action && styles.bannerWithAction,
+        {backgroundColor: tones[tone].background},
+        style,
+      ]}>
+      <Icon size={sizes.smallIcon} color={tones[tone].foreground} />
+      <LengthText
+        role="alert"
+        variant="captionMedium"
+        color={tones[tone].foreground}
+        style={styles.message}>
+        {message}
+      </LengthText>
+      {action && <Button variant="text" size="medium" {...action} />}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   banner: {

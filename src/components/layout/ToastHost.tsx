@@ -18,7 +18,7 @@ const TOAST_ICONS = {
 
 const renderToast: ToastConfig[string] = ({type, text1, isVisible}) =>
   text1 && (
-    <View aria-hidden={!isVisible} style={styles.toast}>
+    <View testID="toast" aria-hidden={!isVisible} style={styles.toast}>
       <View>{TOAST_ICONS[type as ToastType]}</View>
       <LengthText variant="bodyMedium" style={styles.message}>
         {text1}

@@ -10,6 +10,7 @@ import {showToast} from '../../utils/toasts';
 import {Button} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
 import {AppText} from '../text/AppText';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface LaserWaitingRowProps {
   /** The size of the buttons that the row replaces. */
@@ -21,6 +22,8 @@ export const LaserWaitingRow: FC<LaserWaitingRowProps> = ({size, onCancel}) => {
   const {deviceGateway} = useServices();
   const isLaserConnected = useAppSelector(selectIsLaserConnected);
   const triggerableLaserId = useAppSelector(selectTriggerableLaserId);
+  const message = isLaserConnected ? 'Waiting for the laser' : 'Switch the laser back on';
+  useAnnouncement(message);
 
   const triggerMeasurement = (deviceId: string) => {
     deviceGateway
@@ -32,12 +35,11 @@ export const LaserWaitingRow: FC<LaserWaitingRowProps> = ({size, onCancel}) => {
     <View style={[styles.row, size === 'large' && styles.largeRow]}>
       <ActivityIndicator aria-hidden color={colors.primary} />
       <AppText
-        aria-live="polite"
         variant="captionMedium"
         color={colors.primary}
         numberOfLines={2}
         style={styles.message}>
-        {isLaserConnected ? 'Waiting for the laser' : 'Switch the laser back on'}
+        {message}
       </AppText>
       {triggerableLaserId !== null && (
         <Button

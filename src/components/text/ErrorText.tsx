@@ -3,22 +3,21 @@ import {StyleSheet} from 'react-native';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {AppText} from './AppText';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface ErrorTextProps {
   children: string;
 }
 
 /** The error under a form field. */
-export const ErrorText: FC<ErrorTextProps> = ({children}) => (
-  <AppText
-    role="alert"
-    aria-live="polite"
-    variant="captionMedium"
-    color={colors.danger}
-    style={styles.text}>
-    {children}
-  </AppText>
-);
+export const ErrorText: FC<ErrorTextProps> = ({children}) => {
+  useAnnouncement(children);
+  return (
+    <AppText role="alert" variant="captionMedium" color={colors.danger} style={styles.text}>
+      {children}
+    </AppText>
+  );
+};
 
 const styles = StyleSheet.create({
   text: {paddingHorizontal: spacing.lg},

@@ -1,4 +1,5 @@
 import {MM_PER_SIXTEENTH, type UnitSystem} from './units';
+import {sumNumbers} from '../../utils/sumNumbers';
 
 export const READING_SOURCES = ['laser', 'manual'] as const;
 export type ReadingSource = (typeof READING_SOURCES)[number];
@@ -27,5 +28,5 @@ export function getExactLengthMm({valueMm, entryUnitSystem}: StoredLength): numb
 }
 
 export function sumLengthsMm(lengths: readonly StoredLength[]): number {
-  return lengths.reduce((totalMm, length) => totalMm + getExactLengthMm(length), 0);
+  return sumNumbers(lengths.map(getExactLengthMm));
 }

@@ -2,6 +2,7 @@ import {getExactLengthMm} from '../length/measuredLength';
 import {getRoomFigures} from '../roomPlan/getRoomFigures';
 import type {Opening, RoomPlanContent} from '../roomPlan/roomPlanContent';
 import {roundUpQuantity} from './quantityUnits';
+import {sumNumbers} from '../../utils/sumNumbers';
 
 /** A null field lacks an input. */
 export interface RoomQuantities {
@@ -39,13 +40,8 @@ export function getRoomQuantities(content: RoomPlanContent): RoomQuantities | nu
   const {openings} = content;
   const {ceilingHeight, flooring, paint} = content.quantityInputs ?? {};
 
-  const totalDoorWidthMm = openings
-    .filter(({kind}) => kind === 'door')
-    .reduce((totalMm, door) => totalMm + getWidthMm(door), 0);
-  const openingAreaMm2 = openings.reduce(
-    (totalMm2, opening) => totalMm2 + getOpeningAreaMm2(opening),
-    0,
-  );
+  const totalDoorWidthMm = sumNumbers(openings.filter(({kind}) => kind === 'door').map(getWidthMm));
+  const openingAreaMm2 = sumNumbers(openings.map(getOpeningAreaMm2));
   const unresolvedOpening = openings.find(
     ({height}) => !height || height.valueMm > (ceilingHeight?.valueMm ?? Infinity),
   );

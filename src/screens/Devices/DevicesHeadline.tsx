@@ -5,6 +5,7 @@ import type {Device} from '../../domain/device';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatCount';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface DevicesHeadlineProps {
   devices: readonly Device[];
@@ -24,10 +25,13 @@ function getHint(connectedCount: number, isBluetoothReady: boolean): string {
 
 export const DevicesHeadline: FC<DevicesHeadlineProps> = ({devices, isBluetoothReady}) => {
   const connectedCount = devices.filter(device => device.state === 'connected').length;
+  const headline = `${connectedCount === 0 ? 'No tools' : formatCount(connectedCount, 'tool')} connected`;
+  useAnnouncement(headline);
+
   return (
     <View style={styles.headline}>
-      <AppText aria-live="polite" variant="title" color={colors.textOnDark}>
-        {connectedCount === 0 ? 'No tools' : formatCount(connectedCount, 'tool')} connected
+      <AppText variant="title" color={colors.textOnDark}>
+        {headline}
       </AppText>
       <AppText color={colors.textOnDark}>{getHint(connectedCount, isBluetoothReady)}</AppText>
     </View>

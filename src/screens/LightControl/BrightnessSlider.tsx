@@ -35,7 +35,7 @@ export const BrightnessSlider: FC<BrightnessSliderProps> = ({levelPct, onChange}
           maximumValue={100}
           step={1}
           tapToSeek
-          thumbSize={sizes.touchTarget}
+          thumbSize={THUMB_SIZE_PT}
           thumbTintColor="transparent"
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {G, Path} from 'react-native-svg';
 import {ShapeStroke} from '../../components/drawing/markup/ShapeStroke';
 import {StoredImage} from '../../components/drawing/StoredImage';
 import {subtractPoints, type Point} from '../../domain/geometry/point';
@@ -48,8 +48,10 @@ export const Magnifier: FC<MagnifierProps> = ({photoPath, viewport, shape, focus
           viewBox={`${x} ${y} ${DIAMETER_PT} ${DIAMETER_PT}`}
           style={StyleSheet.absoluteFill}>
           <ShapeStroke shape={shape} frame={{width, height, markScale: MARK_SCALE}} />
-          <Path d={CROSSHAIR_PATH} stroke={colors.surface} strokeOpacity={0.8} strokeWidth={3} />
-          <Path d={CROSSHAIR_PATH} stroke={colors.text} />
+          <G transform={`translate(${x} ${y})`}>
+            <Path d={CROSSHAIR_PATH} stroke={colors.surface} strokeOpacity={0.8} strokeWidth={3} />
+            <Path d={CROSSHAIR_PATH} stroke={colors.text} />
+          </G>
         </Svg>
       </View>
     </View>

@@ -4,7 +4,6 @@ import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {IconButton} from '../../components/controls/IconButton';
 import {MarkupDrawing} from '../../components/drawing/markup/MarkupDrawing';
-import {StoredImage} from '../../components/drawing/StoredImage';
 import type {Size} from '../../domain/geometry/point';
 import {filterLayout, layOutMarkup} from '../../domain/markup/layOutMarkup';
 import type {MarkupPhoto} from '../../domain/markup/markupPhoto';
@@ -13,6 +12,7 @@ import {ActiveShapeLayer} from './ActiveShapeLayer';
 import {FrameLayer} from './FrameLayer';
 import type {MarkupEditorState} from './useMarkupEditor';
 import {usePhotoViewport} from './usePhotoViewport';
+import {ZoomablePhoto} from './ZoomablePhoto';
 
 interface MarkupCanvasProps {
   editor: MarkupEditorState;
@@ -28,11 +28,7 @@ const CanvasLayers: FC<CanvasLayersProps> = ({editor, photo, viewportSize}) => {
   const {lengthUnit} = editor;
   const selectedShapeId = editor.selectedShape?.id;
   const viewport = usePhotoViewport(photo.size, viewportSize);
-  const {
-    zoom,
-    frame,
-    photoBounds: {x, y, width, height},
-  } = viewport;
+  const {zoom, frame, photoBounds} = viewport;
 
   const layout = useMemo(
     () => layOutMarkup(content, frame, lengthUnit),
@@ -46,9 +42,7 @@ const CanvasLayers: FC<CanvasLayersProps> = ({editor, photo, viewportSize}) => {
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, zoom.animatedStyle]}>
-        <View testID="markup-photo" style={{left: x, top: y, width, height}}>
-          <StoredImage path={photo.path} style={StyleSheet.absoluteFill} />
-        </View>
+        <ZoomablePhoto photo={photo} bounds={photoBounds} />
       </Animated.View>
       <FrameLayer viewport={viewport}>
         <MarkupDrawing layout={unselectedLayout} region={viewport.drawnRegion} />

@@ -9,6 +9,7 @@ import {colors} from '../../theme/colors';
 import {textVariants} from '../../theme/fonts';
 import {spacing} from '../../theme/metrics';
 import {RulerTicks} from './RulerTicks';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 /** The width of the longest value, 648' 10 15/16", in multiples of the font size. */
 const MAX_VALUE_WIDTH_EM = 5.9;
@@ -25,6 +26,7 @@ export const LiveValue: FC<LiveValueProps> = ({valueMm, lengthUnit}) => {
   const lineHeight = fontSize * 1.25;
   const text = formatLength(valueMm, lengthUnit);
   const [numberText, unitText] = isMetricUnit(lengthUnit) ? text.split(' ') : [text];
+  useAnnouncement(valueMm > 0 ? text : null);
 
   return (
     <>
@@ -32,7 +34,6 @@ export const LiveValue: FC<LiveValueProps> = ({valueMm, lengthUnit}) => {
         accessible
         role="status"
         aria-label={`Current reading: ${text}`}
-        aria-live="polite"
         style={[styles.row, {height: lineHeight}]}>
         <LengthText
           variant="display"

@@ -102,11 +102,11 @@ describe('rooms', () => {
     ];
 
     expect(getCells({...room, openings}).slice(-5)).toEqual([
-      ['Door width', 'Wall B opening 1', '0.885', 'm', 'Measured'],
-      ['Door height', 'Wall B opening 1', '2.010', 'm', 'Measured'],
-      ['Door offset', 'Wall B opening 1', '0.000', 'm', 'Measured'],
-      ['Window width', 'Wall B opening 2', '1.260', 'm', 'Measured'],
-      ['Window offset', 'Wall B opening 2', '2.000', 'm', 'Measured'],
+      ['Door width', 'Wall B opening 1', '0.885', 'm', 'Entered'],
+      ['Door height', 'Wall B opening 1', '2.010', 'm', 'Entered'],
+      ['Door offset', 'Wall B opening 1', '0.000', 'm', 'Entered'],
+      ['Window width', 'Wall B opening 2', '1.260', 'm', 'Entered'],
+      ['Window offset', 'Wall B opening 2', '2.000', 'm', 'Entered'],
     ]);
   });
 
@@ -119,7 +119,7 @@ describe('rooms', () => {
 
     const cells = getCells({...room, quantityInputs, openings});
 
-    expect(cells).toContainEqual(['Ceiling height', '', '2.550', 'm', 'Measured']);
+    expect(cells).toContainEqual(['Ceiling height', '', '2.550', 'm', 'Entered']);
     expect(cells).toContainEqual(['Wall area', '', '47.43', 'm²', 'Calculated']);
     expect(cells).toContainEqual(['Wall area less openings', '', '45.43', 'm²', 'Calculated']);
   });

@@ -66,7 +66,7 @@ function getEnteredMeasures(
   return Object.entries(lengthsMmByMeasure).flatMap(([measure, valueMm]) =>
     valueMm === undefined
       ? []
-      : {measure, label, ...getLengthCells(valueMm, unit), source: 'Measured'},
+      : {measure, label, ...getLengthCells(valueMm, unit), source: 'Entered'},
   );
 }
 

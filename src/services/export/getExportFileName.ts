@@ -1,3 +1,5 @@
+import {countUtf8Bytes} from '../../utils/countUtf8Bytes';
+
 // Two name parts, a page number and an extension stay below the 255-byte limit of both platforms.
 const MAX_PART_BYTES = 110;
 const FALLBACK_NAME = 'Chalkline';
@@ -6,16 +8,12 @@ const SEPARATOR_PATTERN = /[/\\|]/g;
 // Reserved by file systems or file URIs, control characters, lone surrogates and bidirectional overrides.
 const RESERVED_PATTERN = /[:*?"<>#%\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
 
-/** Returns the UTF-8 length of `text` in the decomposed form in which iOS passes file names. */
-function getByteLength(text: string): number {
-  return encodeURIComponent(text.normalize('NFD')).replace(/%../g, '_').length;
-}
-
 function sanitizeNamePart(text: string): string {
   const characters = [
     ...text.replace(SEPARATOR_PATTERN, '-').replace(RESERVED_PATTERN, ' ').replace(/\s+/g, ' '),
   ];
-  while (getByteLength(characters.join('')) > MAX_PART_BYTES) {
+  // iOS passes file names in decomposed form.
+  while (countUtf8Bytes(characters.join('').normalize('NFD')) > MAX_PART_BYTES) {
     characters.pop();
   }
   // A leading dot would hide the file.

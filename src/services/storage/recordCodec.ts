@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {LIMITS} from '../../domain/limits';
 import {RECORD_SCHEMAS, type RecordKind, type RecordValues} from './schemas/recordSchemas';
+import {countUtf8Bytes} from '../../utils/countUtf8Bytes';
 
 export const SCHEMA_VERSION = 1;
 
@@ -20,12 +21,6 @@ export function getRecordKey(kind: RecordKind, id: string): string {
 export function getRecordIds(keys: readonly string[], kind: RecordKind): string[] {
   const prefix = getRecordKey(kind, '');
   return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
-}
-
-function countUtf8Bytes(text: string): number {
-  const nonAsciiText = text.replace(/[ -~]+/g, '');
-  // encodeURIComponent writes each byte of a non-ASCII character as three characters.
-  return text.length - nonAsciiText.length + encodeURIComponent(nonAsciiText).length / 3;
 }
 
 /** Returns one entry for `KeyValueStorage.setMany`. Throws RecordTooLargeError above the size limit. */

@@ -17,9 +17,9 @@ const MIN_PHOTO_HEIGHT_FRACTION = 0.55;
 
 const MEASUREMENT_COLUMNS: TableColumn[] = [
   {title: 'Mark', widthPt: 76},
-  {title: 'Label'},
-  {title: 'Source', widthPt: 48},
   {title: 'Length', widthPt: 84, align: 'right'},
+  {title: 'Label'},
+  {title: 'Source', widthPt: 48, align: 'right'},
 ];
 const NOTE_COLUMNS: TableColumn[] = [{title: 'Notes'}];
 
@@ -32,7 +32,7 @@ function createTables(content: MarkupContent, context: PageContext): PageBlock[]
       text: formatLength(reading.valueMm, context.unit),
       emphasis: 'strong',
     };
-    return [[name, reading.label ?? '', READING_SOURCE_NAMES[reading.source], length]];
+    return [[name, length, reading.label ?? '', READING_SOURCE_NAMES[reading.source]]];
   });
   const noteRows = content.shapes.flatMap(({text}) => (text ? [[text]] : []));
   return [

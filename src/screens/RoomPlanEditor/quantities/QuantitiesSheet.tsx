@@ -57,6 +57,7 @@ export const QuantitiesSheet: FC<QuantitiesSheetProps> = ({
           title={input.opening.kind === 'door' ? 'Door height' : 'Window height'}
           lengthUnit={lengthUnit}
           placeholderMm={input.opening.height?.valueMm}
+          isReplacing={input.opening.height !== undefined}
           submitLabel="Set height"
           onSubmit={({valueMm, entryUnitSystem}) =>
             commitEdit(previous =>

@@ -1,7 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import {findChromium} from './e2e/support/findChromium';
 
-const port = Number(process.env.PORT ?? 5391);
+const port = Number(process.env.PORT ?? 5392);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,5 +19,11 @@ export default defineConfig({
     locale: 'en-GB',
     launchOptions: {executablePath: findChromium()},
   },
-  webServer: {command: 'npm run dev', port, reuseExistingServer: !process.env.CI},
+  // A bundle loads much faster than the dev server's modules; development mode keeps React's warnings.
+  webServer: {
+    command: `vite build --mode development --logLevel error && vite preview --port ${port}`,
+    env: {NODE_ENV: 'development'},
+    cwd: __dirname,
+    port,
+  },
 });

@@ -1,27 +1,19 @@
-import {
-  createKitchenDinerRoom,
-  createMeasuredRoom,
-  createUtilityRoom,
-} from '../../dev/sample/sampleRooms';
-import {getTemplateSketch} from '../../src/domain/roomPlan/roomTemplates';
-import {openHome, tapButton, tapControl, test} from '../support/app';
+import {createKitchenDinerRoom, createUtilityRoom} from '../../dev/sample/sampleRooms';
+import {createSteppedRoom, createTemplateRoom} from '../../test/support/roomPlanFixtures';
+import {tapButton, tapControl, test} from '../support/app';
 import {connectLaser, emitReading} from '../support/bluetooth';
 import {
-  createSteppedRoom,
   getCanvasPoint,
   getLabelCenter,
   getTopRightVertex,
+  openNewRoom,
   openSavedRoom,
+  pinchOutward,
   submitLengths,
   tapCanvas,
 } from '../support/roomPlan';
-import {dragTouch, startTouch} from '../support/touch';
+import {startTouch} from '../support/touch';
 import {captureState} from './captureState';
-
-async function openNewRoom(page) {
-  await openHome(page);
-  await tapButton(page, 'Room plan');
-}
 
 async function selectWall(page, wallName) {
   const {x, y} = await getLabelCenter(page, wallName);
@@ -111,7 +103,7 @@ test('read-only', async ({page}) => {
 });
 
 test('longest values', async ({page}) => {
-  await openSavedRoom(page, createMeasuredRoom(getTemplateSketch('uShape'), [199_998]), {
+  await openSavedRoom(page, createTemplateRoom('uShape', [199_998]), {
     unitSystem: 'imperial',
   });
   await captureState(page, 'roomPlan-longest-values');
@@ -122,17 +114,6 @@ test('longest values', async ({page}) => {
 test('zoom', async ({page}) => {
   await openSavedRoom(page, createSteppedRoom(40));
   await captureState(page, 'roomPlan-crowded');
-  const {x, y} = await getCanvasPoint(page, 140, 130);
-  await dragTouch(
-    page,
-    [
-      {x: x - 10, y},
-      {x: x - 120, y},
-    ],
-    [
-      {x: x + 10, y},
-      {x: x + 120, y},
-    ],
-  );
+  await pinchOutward(page, await getCanvasPoint(page, 140, 130));
   await captureState(page, 'roomPlan-zoomed');
 });

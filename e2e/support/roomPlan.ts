@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
-import {createMeasuredRoom} from '../../dev/sample/sampleRooms';
-import {tapButton} from './app';
+import {openHome, tapButton} from './app';
 import {openSeededProject} from './exportFixtures';
+import {dragTouch} from './touch';
 
 export function getCanvas(page) {
   return page.getByRole('img', {name: 'Floor plan'});
@@ -54,15 +54,21 @@ export async function openSavedRoom(page, content, {settings, ...itemOverrides} 
   await getCanvas(page).waitFor();
 }
 
-/** Returns a measured, right-angled room with 500 mm steps along its diagonal. `wallCount` is even. */
-export function createSteppedRoom(wallCount) {
-  const stepCount = wallCount / 2 - 1;
-  const steps = Array.from({length: 2 * stepCount + 1}, (_, index) => ({
-    x: 30 * Math.ceil(index / 2),
-    y: 30 * Math.floor(index / 2),
-  }));
-  return createMeasuredRoom(
-    [...steps, {x: 0, y: 30 * stepCount}],
-    [...Array(2 * stepCount).fill(500), 500 * stepCount, 500 * stepCount],
+export async function openNewRoom(page) {
+  await openHome(page);
+  await tapButton(page, 'Room plan');
+}
+
+export function pinchOutward(page, {x, y}) {
+  return dragTouch(
+    page,
+    [
+      {x: x - 15, y},
+      {x: x - 130, y},
+    ],
+    [
+      {x: x + 15, y},
+      {x: x + 130, y},
+    ],
   );
 }

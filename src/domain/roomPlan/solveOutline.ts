@@ -12,7 +12,7 @@ export interface WallLength {
   basis: LengthBasis;
 }
 
-export interface ScaledOutline {
+interface ScaledOutline {
   status: 'scaled';
   /** In mm. */
   vertices: Point[];

@@ -1,13 +1,23 @@
 import {getDistance, scalePoint, type Point} from '../geometry/point';
 import {wrapIndex} from '../geometry/polygon';
+import {getBounds} from '../geometry/rectangle';
 import {getOutlineVertices, type Opening, type RoomPlanContent, type Wall} from './roomPlanContent';
 import {createWall, validatePolygon, type SketchEditResult} from './sketchEdits';
 import {NOMINAL_MM_PER_PT, setOutlineVertices, updateOutline} from './solveRoom';
 
 // A vertex edit clears the measured lengths of the walls that it changes, and keeps every opening.
 
+/** In a smaller sketch, the solver would take oblique walls for badly tapped square ones. */
+const MIN_SKETCH_SIZE_PT = 300;
+
 function clearLength(wall: Wall): Wall {
   return {...wall, lengthMm: null, readingSource: null, entryUnitSystem: null};
+}
+
+function convertToSketch(outlineVertices: readonly Point[]): Point[] {
+  const {width, height} = getBounds(outlineVertices);
+  const ptPerMm = Math.max(1 / NOMINAL_MM_PER_PT, MIN_SKETCH_SIZE_PT / Math.max(width, height));
+  return outlineVertices.map(vertex => scalePoint(vertex, ptPerMm));
 }
 
 /** The user edits the outline that is on screen, so the walls' start vertices become the new sketch. */
@@ -21,7 +31,7 @@ function replaceWalls(
   if (errorCode) {
     return {errorCode};
   }
-  const sketch = vertices.map(vertex => scalePoint(vertex, 1 / NOMINAL_MM_PER_PT));
+  const sketch = convertToSketch(vertices);
   return {
     content: updateOutline(setOutlineVertices({...content, sketch, walls, openings}, vertices)),
   };

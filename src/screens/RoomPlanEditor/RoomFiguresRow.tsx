@@ -10,7 +10,7 @@ import type {RoomPlanEditorState} from './useRoomPlanEditor';
 type FigureVariants = Record<'area' | 'perimeter', TextVariant>;
 
 /** The margins, the gaps and the unit toggle. */
-const RESERVED_WIDTH_PT = 154;
+const RESERVED_WIDTH_PT = 158;
 const MEAN_CHARACTER_WIDTH_EM = 0.55;
 const SMALLEST_VARIANTS: FigureVariants = {area: 'bodyStrong', perimeter: 'captionMedium'};
 // Largest first.
@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    columnGap: spacing.md,
+    columnGap: spacing.lg,
   },
 });

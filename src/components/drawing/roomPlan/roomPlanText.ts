@@ -20,7 +20,7 @@ import {
 } from '../../../domain/roomPlan/solveOutline';
 import {READING_SOURCE_NAMES} from '../../../services/export/readingSourceNames';
 
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 export const OPENING_NAMES: Record<OpeningKind, string> = {door: 'Door', window: 'Window'};
 const LABEL_SEPARATORS: Record<LengthBasis, string> = {
   measured: ' · ',

@@ -12,9 +12,9 @@ import {createTableBlock, type TableCell, type TableColumn} from '../blocks/crea
 import type {PageBlock, PageContext} from '../page/pageTypes';
 
 const COLUMNS: TableColumn[] = [
-  {title: 'Wall', widthPt: 28},
-  {title: 'Length', widthPt: 80, align: 'right'},
-  {title: 'Source', widthPt: 84},
+  {title: 'Wall', widthPt: 25},
+  {title: 'Length', widthPt: 72, align: 'right'},
+  {title: 'Source', widthPt: 80},
   {title: 'Openings'},
 ];
 

@@ -13,7 +13,7 @@ import {
 import {UndoButtons} from '../../../components/editor/UndoButtons';
 import {countMeasuredWalls} from '../../../domain/roomPlan/wallLengths';
 import {colors} from '../../../theme/colors';
-import {sizes, spacing} from '../../../theme/metrics';
+import {shadows, sizes, spacing} from '../../../theme/metrics';
 import {formatCount} from '../../../utils/formatCount';
 import {showToast} from '../../../utils/toasts';
 import type {RoomPlanEditorState} from '../useRoomPlanEditor';
@@ -95,6 +95,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   compactRow: {gap: 2},
-  autoScale: {flexShrink: 1, marginLeft: 'auto', paddingHorizontal: spacing.md},
+  autoScale: {
+    flexShrink: 1,
+    marginLeft: 'auto',
+    paddingHorizontal: spacing.md,
+    boxShadow: shadows.control,
+  },
   compactAutoScale: {flexGrow: 1, paddingHorizontal: 0},
 });

@@ -35,6 +35,11 @@ export interface PlanView {
   convertToPlanPoint: (viewportPoint: Point) => Point;
 }
 
+/** On a very low canvas, the plan takes priority over the space for its labels. */
+function getFitMargin({height}: Size): number {
+  return Math.min(LABEL_MARGIN + spacing.xs, height / 4);
+}
+
 export function usePlanView(
   {room, mode, lengthUnit, selectedWallIndex}: RoomPlanEditorState,
   size: Size,
@@ -44,12 +49,15 @@ export function usePlanView(
   const origin = zoom.scale === 1 ? ORIGIN : zoom.convertToContentPoint(ORIGIN);
   const {x, y} = origin;
 
-  const fittedProjection = useMemo(() => {
-    const fitSize = {...size, height: size.height - TOOLBAR_HEIGHT};
-    return mode === 'freehand'
-      ? IDENTITY_PROJECTION
-      : getFittedProjection(getRoomBounds(room), fitSize, LABEL_MARGIN + spacing.xs);
-  }, [room, mode, size]);
+  const uncoveredSize = useMemo(() => ({...size, height: size.height - TOOLBAR_HEIGHT}), [size]);
+
+  const fittedProjection = useMemo(
+    () =>
+      mode === 'freehand'
+        ? IDENTITY_PROJECTION
+        : getFittedProjection(getRoomBounds(room), uncoveredSize, getFitMargin(uncoveredSize)),
+    [room, mode, uncoveredSize],
+  );
 
   const projection = useMemo(
     () => ({
@@ -71,8 +79,8 @@ export function usePlanView(
         ? `${getWallName(wallIndex)} · next`
         : text,
     );
-    return layOutWallLabels(geometry, texts, size);
-  }, [room, geometry, lengthUnit, selectedWallIndex, size]);
+    return layOutWallLabels(geometry, texts, uncoveredSize);
+  }, [room, geometry, lengthUnit, selectedWallIndex, uncoveredSize]);
 
   return {
     origin,

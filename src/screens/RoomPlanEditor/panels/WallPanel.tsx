@@ -78,7 +78,7 @@ export const WallPanel: FC<WallPanelProps> = ({editor, wallIndex}) => {
       </PanelHeading>
       {!isNarrow && (
         <View style={buttonRowStyles.row}>
-          {openingButtons}
+          <View style={styles.openingButtons}>{openingButtons}</View>
           <DevicesChip backdrop="surface" />
         </View>
       )}
@@ -91,5 +91,6 @@ export const WallPanel: FC<WallPanelProps> = ({editor, wallIndex}) => {
 };
 
 const styles = StyleSheet.create({
+  openingButtons: {...buttonRowStyles.row, flexGrow: 1, minWidth: 216},
   iconButtons: {flexDirection: 'row', marginHorizontal: -6},
 });

@@ -1,10 +1,9 @@
-import {useCallback, useContext, useMemo, useState, type FC} from 'react';
+import {useMemo, useState, type FC} from 'react';
 import {
   getPreviousWallName,
   formatWallLength,
 } from '../../../components/drawing/roomPlan/roomPlanText';
 import {LengthEntrySheet} from '../../../components/lengthEntry/LengthEntrySheet';
-import {SheetContext} from '../../../components/sheets/SheetContext';
 import {analyzeRoom} from '../../../domain/roomPlan/analyzeRoom';
 import {getWallName} from '../../../domain/roomPlan/getWallName';
 import {upsertOpening} from '../../../domain/roomPlan/openings';
@@ -31,13 +30,6 @@ export const OpeningSheet: FC<OpeningSheetProps> = ({editor, wallIndex, opening}
     [room.content, form.opening],
   );
 
-  // The form's values are unsaved input too while the keypad is showing.
-  const {requestClose, setHasUnsavedInput} = useContext(SheetContext);
-  const setHasKeypadInput = useCallback(
-    (hasKeypadInput: boolean) => setHasUnsavedInput(hasKeypadInput || form.isDirty),
-    [setHasUnsavedInput, form.isDirty],
-  );
-
   const locator = (
     <WallLocator
       room={previewRoom}
@@ -56,21 +48,20 @@ export const OpeningSheet: FC<OpeningSheetProps> = ({editor, wallIndex, opening}
     );
   }
   return (
-    <SheetContext value={{requestClose, setHasUnsavedInput: setHasKeypadInput}}>
-      <LengthEntrySheet
-        title={FIELD_LABELS[keypadField]}
-        lengthUnit={lengthUnit}
-        placeholderMm={form.values[keypadField]?.valueMm}
-        minimumMm={keypadField === 'offset' ? 0 : 1}
-        isReplacing={!form.unsetFields.includes(keypadField)}
-        submitLabel="Done"
-        onBack={() => setKeypadField(null)}
-        onSubmit={length => {
-          form.setLength(keypadField, length);
-          setKeypadField(null);
-        }}>
-        {locator}
-      </LengthEntrySheet>
-    </SheetContext>
+    <LengthEntrySheet
+      title={FIELD_LABELS[keypadField]}
+      lengthUnit={lengthUnit}
+      placeholderMm={form.values[keypadField]?.valueMm}
+      minimumMm={keypadField === 'offset' ? 0 : 1}
+      isReplacing={!form.unsetFields.includes(keypadField)}
+      hasUnsavedInput={form.isDirty}
+      submitLabel="Done"
+      onBack={() => setKeypadField(null)}
+      onSubmit={length => {
+        form.setLength(keypadField, length);
+        setKeypadField(null);
+      }}>
+      {locator}
+    </LengthEntrySheet>
   );
 };

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {getReadingRows, openNewMeasurement, openSavedItem, typeReading} from './support/editor';
 import {readStoredRecords} from './support/fixtures';
-import {pressButton} from './support/interactions';
+import {pressButton, typeText} from './support/interactions';
 import {restartApp} from './support/renderApp';
 
 it('resumes a never-saved item from Home after a restart', async () => {
@@ -62,6 +62,20 @@ describe('a saved item with an unsaved reading', () => {
     expect(getReadingRows()).toEqual(['Reading 1, 2.400 m']);
   });
 
+  it('resumes under the title that the item was given after a restart', async () => {
+    await restartApp(services);
+    await pressButton('Kitchen');
+    await pressButton('Options for Hall doors');
+    await pressButton('Rename');
+    await typeText('Title', 'Landing');
+    await pressButton('Rename');
+
+    await pressButton('Landing');
+    await pressButton('Resume');
+
+    expect(screen.getByRole('button', {name: 'Rename Landing'})).toBeOnTheScreen();
+  });
+
   it.each(['Save', 'Discard'])('leaves no draft after %s in the leave sheet', async choice => {
     await pressButton('Back');
 
@@ -69,6 +83,21 @@ describe('a saved item with an unsaved reading', () => {
 
     expect(readStoredRecords(services, 'draft')).toEqual([]);
   });
+});
+
+it('names a never-saved draft in the confirmation that deletes its project', async () => {
+  const {services} = await openSavedItem();
+  await pressButton('Back');
+  await pressButton('Add');
+  await pressButton('Measurements');
+  await typeReading('2');
+  await restartApp(services);
+
+  await pressButton('See all');
+  await pressButton('Options for Kitchen');
+  await pressButton('Delete');
+
+  expect(screen.getByText(/^Its 1 item, unsaved work and any photos/)).toBeOnTheScreen();
 });
 
 it('reports corrupt content and leaves it in storage', async () => {

@@ -121,10 +121,11 @@ describe('a recovered draft', () => {
     expect(readStoredRecords(services, 'draft')).toHaveLength(1);
   });
 
-  it('cannot be resumed while its add-on is disabled', async () => {
+  it('resumes read-only while its add-on is disabled', async () => {
     await renderApp(services, {enabledAddOns: ['roomplan']});
 
-    expect(screen.getByRole('button', {name: 'Resume'})).toBeDisabled();
-    expect(screen.getByText('Switch on Measurements in Settings to resume.')).toBeOnTheScreen();
+    await pressButton('Resume');
+
+    expect(screen.getByText('Read-only while Measurements is switched off.')).toBeOnTheScreen();
   });
 });

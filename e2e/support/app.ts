@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test as baseTest} from '@playwright/test';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../src/components/controls/doubleTapGuard';
 
 /** A Playwright test that also fails on an uncaught exception or a console error. */
 export const test = baseTest.extend({
@@ -31,8 +32,10 @@ export async function restartApp(page) {
 }
 
 /** Taps the last control with `role` and `name`, which is the one in a sheet if a sheet is open. */
-export function tapControl(page, role, name) {
-  return page.getByRole(role, {name, exact: true}).last().tap();
+export async function tapControl(page, role, name) {
+  await page.getByRole(role, {name, exact: true}).last().tap();
+  // A sooner tap at the same point would count as half of a double tap.
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export function tapButton(page, name) {

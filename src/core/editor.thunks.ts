@@ -8,7 +8,7 @@ import {
   removeRecoveredDrafts,
   selectProjectItems,
   selectProjects,
-  selectRecoveredDrafts,
+  selectRecoveredDraft,
 } from './library.slice';
 import type {RootState} from './rootReducer';
 import type {AppThunk} from './storeTypes';
@@ -46,7 +46,7 @@ export function openEditorSession<Content extends ItemContent>(
 ): AppThunk<Promise<EditorSession<Content>>> {
   return async (dispatch, getState, {repository}) => {
     const itemId = params.itemId ?? createId();
-    const draft = selectRecoveredDrafts(getState()).find(candidate => candidate.itemId === itemId);
+    const draft = selectRecoveredDraft(getState(), itemId);
     const isNew = draft ? !(await repository.hasItem(itemId)) : params.itemId === undefined;
     const saved = isNew ? null : await dispatch(readItem(itemId));
     const projectId = saved?.item.projectId ?? draft?.projectId ?? params.projectId ?? null;
@@ -85,7 +85,7 @@ export function writeDraft(draft: Omit<Draft, 'updatedAt'>): AppThunk<Promise<vo
 export function deleteDraft(itemId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, {repository}) => {
     await repository.deleteDraft(itemId);
-    if (selectRecoveredDrafts(getState()).some(draft => draft.itemId === itemId)) {
+    if (selectRecoveredDraft(getState(), itemId)) {
       dispatch(removeRecoveredDrafts([itemId]));
     }
   };

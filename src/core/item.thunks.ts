@@ -4,7 +4,9 @@ import type {UnitSystem} from '../domain/length/units';
 import {
   removeItem,
   removeRecoveredDrafts,
+  replaceRecoveredDraft,
   selectProjectItems,
+  selectRecoveredDraft,
   upsertItem,
   upsertProject,
 } from './library.slice';
@@ -78,8 +80,19 @@ export function saveItem({
   };
 }
 
+/** Also renames the item's recovered draft, which would otherwise restore the old title. */
 export function renameItem(item: Item, title: string): AppThunk<Promise<void>> {
-  return writeItem({...item, title, updatedAt: new Date().toISOString()}, [item.projectId]);
+  return async (dispatch, getState, {repository}) => {
+    const draft = selectRecoveredDraft(getState(), item.id);
+    if (draft) {
+      const renamedDraft = {...draft, document: {...draft.document, title}};
+      await repository.writeDraft(renamedDraft);
+      dispatch(replaceRecoveredDraft(renamedDraft));
+    }
+    await dispatch(
+      writeItem({...item, title, updatedAt: new Date().toISOString()}, [item.projectId]),
+    );
+  };
 }
 
 export function moveItem(item: Item, projectId: string): AppThunk<Promise<void>> {

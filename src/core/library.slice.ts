@@ -68,6 +68,11 @@ export const librarySlice = createSlice({
         ({id}) => id !== item.id,
       );
     },
+    replaceRecoveredDraft(state, {payload: draft}: PayloadAction<Draft>) {
+      state.recoveredDrafts = state.recoveredDrafts.map(other =>
+        other.itemId === draft.itemId ? draft : other,
+      );
+    },
     removeRecoveredDrafts(state, {payload: itemIds}: PayloadAction<string[]>) {
       state.recoveredDrafts = state.recoveredDrafts.filter(
         draft => !itemIds.includes(draft.itemId),
@@ -88,6 +93,8 @@ export const librarySlice = createSlice({
     /** Newest first. */
     selectProjectItems: (state, projectId: string) => state.itemsByProjectId[projectId] ?? NO_ITEMS,
     selectRecoveredDrafts: state => state.recoveredDrafts,
+    selectRecoveredDraft: (state, itemId: string) =>
+      state.recoveredDrafts.find(draft => draft.itemId === itemId),
     selectUnreadableRecordCount: state => state.unreadableRecordCount,
   },
 });
@@ -98,6 +105,7 @@ export const {
   removeProject,
   upsertItem,
   removeItem,
+  replaceRecoveredDraft,
   removeRecoveredDrafts,
 } = librarySlice.actions;
 export const {
@@ -105,5 +113,6 @@ export const {
   selectProject,
   selectProjectItems,
   selectRecoveredDrafts,
+  selectRecoveredDraft,
   selectUnreadableRecordCount,
 } = librarySlice.selectors;

@@ -46,7 +46,7 @@ export const Button: FC<ButtonProps> = ({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={() => !isBusy && onPress()}
       style={[
         styles.button,
         styles[size],

@@ -25,11 +25,7 @@ export const IconButton: FC<IconButtonProps> = ({
   isDisabled,
 }) => {
   const button = (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}>
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
       <Icon size={isRaised ? sizes.smallIcon : sizes.icon} color={color} />
     </Touchable>
   );

@@ -28,7 +28,7 @@ export const ListRow: FC<ListRowProps> = ({
   <Touchable
     aria-label={title}
     accessibilityHint={subtitle}
-    onPress={() => onPress()}
+    onPress={onPress}
     onLongPress={onLongPress}
     style={styles.row}>
     {leading}

@@ -20,6 +20,7 @@ export const KeypadKey: FC<KeypadKeyProps> = ({kind, label, icon: Icon, onPress}
   const color = kind === 'function' ? colors.primary : colors.text;
   return (
     <Touchable
+      groupId="keypad"
       aria-label={label}
       onPress={onPress}
       style={[styles.key, styles[kind], isShort && styles.shortKey]}>

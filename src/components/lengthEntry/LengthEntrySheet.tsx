@@ -88,6 +88,7 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
       <View style={buttonRowStyles.row}>
         {onSubmitLast && form.text !== '' ? (
           <Button
+            key="addAnother"
             label="Add another"
             variant="tonal"
             onPress={() => form.submitForm(onSubmit)}

@@ -2,7 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type FC} from 'react';
-import {selectProjectItems} from '../../core/library.slice';
+import {selectProjectItems, selectRecoveredDrafts} from '../../core/library.slice';
 import {deleteProject, updateProject} from '../../core/project.thunks';
 import type {Project} from '../../domain/project';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
@@ -14,10 +14,12 @@ import {MenuSheet} from '../sheets/MenuSheet';
 import {TextEntrySheet} from '../sheets/TextEntrySheet';
 import {ProjectDetailsSheet} from './ProjectDetailsSheet';
 
-function describeDeletion(itemCount: number): string {
-  return itemCount === 0
-    ? 'This project has no items. Deleting it can’t be undone.'
-    : `Its ${formatCount(itemCount, 'item')} and any photos will be deleted too. This can’t be undone.`;
+function describeDeletion(itemCount: number, hasDrafts: boolean): string {
+  if (itemCount === 0 && !hasDrafts) {
+    return 'This project has no items. Deleting it can’t be undone.';
+  }
+  const contents = [itemCount > 0 && formatCount(itemCount, 'item'), hasDrafts && 'unsaved work'];
+  return `Its ${contents.filter(Boolean).join(', ')} and any photos will be deleted too. This can’t be undone.`;
 }
 
 export type ProjectMenuStep = 'menu' | 'rename' | 'details' | 'delete';
@@ -38,6 +40,9 @@ export const ProjectMenuSheet: FC<ProjectMenuSheetProps> = ({
 }) => {
   const dispatch = useAppDispatch();
   const itemCount = useAppSelector(state => selectProjectItems(state, project.id).length);
+  const hasDrafts = useAppSelector(selectRecoveredDrafts).some(
+    draft => draft.projectId === project.id,
+  );
   const [step, setStep] = useState(initialStep);
 
   const handleRename = async (name: string) => {
@@ -86,7 +91,7 @@ export const ProjectMenuSheet: FC<ProjectMenuSheetProps> = ({
       return (
         <ConfirmSheet
           title={`Delete “${project.name}”?`}
-          message={describeDeletion(itemCount)}
+          message={describeDeletion(itemCount, hasDrafts)}
           confirmLabel="Delete project"
           onConfirm={handleDelete}
           onCancel={onClose}

@@ -9,6 +9,7 @@ import {Button} from '../controls/Button';
 import {SectionHeader} from '../layout/SectionHeader';
 import {ToastHost} from '../layout/ToastHost';
 import {SheetContext} from './SheetContext';
+import {isWithinDoubleTapInterval} from '../controls/doubleTapGuard';
 
 const ENTRANCE_OFFSET_PT = 80;
 
@@ -54,7 +55,8 @@ export const SheetHost: FC<SheetHostProps> = ({onClose, children}) => {
       draggable
       closeOnPressBack
       closeDuration={0}
-      onClose={requestClose}
+      // The second half of a double tap on the opening button lands on the mask.
+      onClose={() => !isWithinDoubleTapInterval() && requestClose()}
       customModalProps={{
         visible: true,
         animationType: 'fade',

@@ -6,11 +6,9 @@ import {ADD_ON_ICONS} from '../../components/layout/addOnIcons';
 import {Card} from '../../components/layout/Card';
 import {IconTile} from '../../components/layout/IconTile';
 import {AppText} from '../../components/text/AppText';
-import {selectIsAddOnEnabled} from '../../core/settings.slice';
 import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
 import type {Draft} from '../../domain/item';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useAppStore';
 import {EDITOR_ROUTES} from '../../navigation/routes';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
@@ -25,7 +23,6 @@ export const RecoveredDraftCard: FC<RecoveredDraftCardProps> = ({draft, onDiscar
   const navigation = useAppNavigation();
   const {title, content} = draft.document;
   const addOn = ADD_ONS_BY_ITEM_TYPE[content.type];
-  const isAddOnEnabled = useAppSelector(state => selectIsAddOnEnabled(state, addOn.id));
 
   const resumeDraft = () =>
     navigation.navigate(EDITOR_ROUTES[content.type], {
@@ -46,11 +43,6 @@ export const RecoveredDraftCard: FC<RecoveredDraftCardProps> = ({draft, onDiscar
           </AppText>
         </View>
       </View>
-      {!isAddOnEnabled && (
-        <AppText variant="caption" color={colors.textSecondary}>
-          Switch on {addOn.name} in Settings to resume.
-        </AppText>
-      )}
       <View style={buttonRowStyles.row}>
         <Button
           label="Discard"
@@ -59,13 +51,7 @@ export const RecoveredDraftCard: FC<RecoveredDraftCardProps> = ({draft, onDiscar
           onPress={onDiscardPress}
           style={buttonRowStyles.button}
         />
-        <Button
-          label="Resume"
-          size="medium"
-          isDisabled={!isAddOnEnabled}
-          onPress={resumeDraft}
-          style={buttonRowStyles.button}
-        />
+        <Button label="Resume" size="medium" onPress={resumeDraft} style={buttonRowStyles.button} />
       </View>
     </Card>
   );

@@ -1,5 +1,5 @@
 import {useContext, useEffect, type FC, type ReactNode} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/metrics';
 import {SheetContext} from '../../sheets/SheetContext';
+import {Touchable} from '../../controls/Touchable';
 
 const ENTRANCE_OFFSET_PT = 80;
 const CLOSE_DISTANCE_PT = 100;
@@ -48,7 +49,8 @@ export const SheetScreen: FC<SheetScreenProps> = ({children}) => {
 
   return (
     <View style={[styles.screen, {paddingTop: insets.top + spacing.sm}]}>
-      <Pressable
+      <Touchable
+        role="none"
         accessible={false}
         tabIndex={-1}
         onPress={requestClose}

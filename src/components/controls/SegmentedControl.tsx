@@ -61,12 +61,12 @@ export const SegmentedControl = <Value,>({
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: radii.pill},
-  segment: {flexGrow: 1, minWidth: 48, minHeight: sizes.touchTarget, padding: 3},
+  segment: {flexGrow: 1, minWidth: 46, minHeight: sizes.touchTarget, padding: 3},
   thumb: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: 7,
     borderRadius: radii.pill,
   },
   selectedThumb: {backgroundColor: colors.surface, boxShadow: shadows.control},

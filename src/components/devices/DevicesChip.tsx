@@ -7,11 +7,13 @@ import {StatusChip, type ChipBackdrop} from './StatusChip';
 interface DevicesChipProps {
   /** What the chip is drawn on. */
   backdrop: ChipBackdrop;
+  /** Drops the label on a narrow phone. */
+  isCollapsible?: boolean;
 }
 
 /** Shows the connection state of all devices, and opens Devices. */
-export const DevicesChip: FC<DevicesChipProps> = ({backdrop}) => {
+export const DevicesChip: FC<DevicesChipProps> = props => {
   const devices = useAppSelector(selectDevices);
   const availability = useAppSelector(selectBluetoothAvailability);
-  return <StatusChip summary={summarizeDevices(devices, availability)} backdrop={backdrop} />;
+  return <StatusChip summary={summarizeDevices(devices, availability)} {...props} />;
 };

@@ -7,6 +7,7 @@ import {radii, sizes, spacing} from '../../theme/metrics';
 import {Touchable} from '../controls/Touchable';
 import {AppText} from '../text/AppText';
 import type {ConnectionSummary} from './connectionSummary';
+import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 
 const BACKDROP_COLORS = {
   dark: {
@@ -30,27 +31,43 @@ export type ChipBackdrop = keyof typeof BACKDROP_COLORS;
 interface StatusChipProps {
   summary: ConnectionSummary;
   backdrop: ChipBackdrop;
+  /** Drops the label on a narrow phone. */
+  isCollapsible?: boolean;
 }
 
 /** Shows a connection state, and opens Devices above the current screen. */
-export const StatusChip: FC<StatusChipProps> = ({summary: {label, tone}, backdrop}) => {
+export const StatusChip: FC<StatusChipProps> = ({
+  summary: {label, tone},
+  backdrop,
+  isCollapsible,
+}) => {
   const openDevices = useOpenDevices();
   const palette = BACKDROP_COLORS[backdrop];
+  const isCollapsed = useScreenSizeClass().isNarrow && isCollapsible;
   return (
     <Touchable
       aria-label={`Devices: ${label}`}
       onPress={openDevices}
-      style={[styles.chip, {backgroundColor: palette.background}]}>
-      {tone === 'neutral' ? (
+      style={[
+        styles.chip,
+        isCollapsed && styles.collapsedChip,
+        {backgroundColor: palette.background},
+      ]}>
+      {(tone === 'neutral' || isCollapsed) && (
         <View>
           <Bluetooth size={16} color={palette.label} />
         </View>
-      ) : (
-        <View style={[styles.dot, {backgroundColor: palette[tone]}]} />
       )}
-      <AppText variant="captionMedium" color={palette.label} numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      {tone !== 'neutral' && <View style={[styles.dot, {backgroundColor: palette[tone]}]} />}
+      {!isCollapsed && (
+        <AppText
+          variant="captionMedium"
+          color={palette.label}
+          numberOfLines={1}
+          style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 };
@@ -67,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  collapsedChip: {justifyContent: 'center', gap: 0, paddingHorizontal: 0},
   dot: {width: 8, height: 8, borderRadius: radii.pill},
   label: {flexShrink: 1},
 });

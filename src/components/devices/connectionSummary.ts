@@ -32,6 +32,10 @@ export function summarizeDevices(
     return summarizeDevice(retryingDevice);
   }
   const connectedDevices = devices.filter(device => device.state === 'connected');
+  const failedLaser = devices.find(device => device.type === 'laser' && device.state === 'error');
+  if (failedLaser && !connectedDevices.some(device => device.type === 'laser')) {
+    return summarizeDevice(failedLaser);
+  }
   if (connectedDevices.length > 0) {
     const label =
       connectedDevices.length === 1
@@ -39,7 +43,9 @@ export function summarizeDevices(
         : `${connectedDevices.length} connected`;
     return {label, tone: 'success'};
   }
-  const notableDevice =
+  const pendingOrFailedDevice =
     devices.find(isConnectionPending) ?? devices.find(device => device.state === 'error');
-  return notableDevice ? summarizeDevice(notableDevice) : {label: 'Not connected', tone: 'neutral'};
+  return pendingOrFailedDevice
+    ? summarizeDevice(pendingOrFailedDevice)
+    : {label: 'Not connected', tone: 'neutral'};
 }

@@ -22,7 +22,7 @@ export const EditorToolbar: FC<EditorToolbarProps> = ({editor, backdrop}) => (
     <View style={styles.undoButtons}>
       {!editor.isReadOnly && <UndoButtons controls={editor} />}
     </View>
-    <DevicesChip backdrop="dark" />
+    <DevicesChip isCollapsible backdrop="dark" />
     <UnitToggle
       unitSystem={editor.unitSystem}
       onChange={editor.setUnitSystem}

@@ -7,6 +7,7 @@ import {radii, sizes, spacing} from '../../theme/metrics';
 import {IconButton} from '../controls/IconButton';
 import {Touchable} from '../controls/Touchable';
 import {AppText} from '../text/AppText';
+import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 
 interface ScreenHeaderProps {
   title: string;
@@ -29,6 +30,7 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({
   children,
 }) => {
   const insets = useSafeAreaInsets();
+  const {isNarrow} = useScreenSizeClass();
   const titles = (
     <>
       <AppText
@@ -36,7 +38,9 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({
         variant="heading"
         color={colors.textOnDark}
         numberOfLines={1}
-        style={onBackPress ? styles.stackTitle : styles.rootTitle}>
+        style={
+          onBackPress ? [styles.stackTitle, isNarrow && styles.narrowTitle] : styles.rootTitle
+        }>
         {title}
       </AppText>
       {subtitle !== undefined && (
@@ -92,5 +96,6 @@ const styles = StyleSheet.create({
   leading: {marginRight: spacing.sm},
   titles: {flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget},
   rootTitle: {fontSize: 20, lineHeight: 28},
+  narrowTitle: {fontSize: 15},
   stackTitle: {fontSize: 17, lineHeight: 24},
 });

@@ -13,6 +13,9 @@ import {getBlocksHeightPt} from '../page/paginateBlocks';
 import {createPlanBlock} from './createPlanBlock';
 import {createWallTableBlock} from './createWallTableBlock';
 
+/** A wall table up to this part of the page's height stays on the plan's page. */
+const MAX_SHARED_TABLE_FRACTION = 0.2;
+
 function formatOpeningCounts({openings}: RoomPlanContent): string {
   const counts = OPENING_KINDS.flatMap(kind => {
     const count = openings.filter(opening => opening.kind === kind).length;
@@ -44,7 +47,11 @@ export function getRoomPlanBlocks(
     {label: 'Openings', value: formatOpeningCounts(content)},
   ]);
   const noteBlock = createNoteBlock(getNotes(room, context.unit).join(' '), context);
-  const maxPlanHeightPt = context.contentHeightPt - getBlocksHeightPt([figuresBlock, noteBlock]);
+  const wallTableBlock = createWallTableBlock(room, context);
+  const hasShortTable =
+    getBlocksHeightPt([wallTableBlock]) <= context.contentHeightPt * MAX_SHARED_TABLE_FRACTION;
+  const samePageBlocks = [figuresBlock, noteBlock, ...(hasShortTable ? [wallTableBlock] : [])];
+  const maxPlanHeightPt = context.contentHeightPt - getBlocksHeightPt(samePageBlocks);
   const plan = content.sketch.length > 1 ? createPlanBlock(room, maxPlanHeightPt, context) : null;
 
   return {
@@ -53,7 +60,7 @@ export function getRoomPlanBlocks(
       figuresBlock,
       plan?.block ?? {rows: []},
       noteBlock,
-      createWallTableBlock(room, context),
+      wallTableBlock,
       createQuantitiesBlock(content, context),
       createPhotoBlock(photoPath),
     ],

@@ -46,6 +46,7 @@ export const RoomPanel: FC<RoomPanelProps> = ({editor}) => {
         title={describeProgress(room)}
         subtitle={isReadOnly ? 'Pinch to zoom the plan' : 'Tap a wall for its length or openings'}>
         {!isReadOnly && isNarrow && <IconButton {...editVerticesAction} />}
+        {!isReadOnly && isNarrow && <DevicesChip isCollapsible backdrop="surface" />}
       </PanelHeading>
       {!isReadOnly && !isNarrow && (
         <View style={buttonRowStyles.row}>

@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/controls/Button';
 import {buttonRowStyles} from '../../../components/controls/buttonRowStyles';
 
@@ -11,5 +12,9 @@ interface SecondaryButtonProps {
 
 /** A button in the row above a panel's main actions. */
 export const SecondaryButton: FC<SecondaryButtonProps> = props => (
-  <Button variant="outline" size="medium" style={buttonRowStyles.button} {...props} />
+  <Button variant="outline" size="medium" style={styles.button} {...props} />
 );
+
+const styles = StyleSheet.create({
+  button: {...buttonRowStyles.button, flexShrink: 0},
+});

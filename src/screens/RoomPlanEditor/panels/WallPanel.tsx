@@ -73,7 +73,11 @@ export const WallPanel: FC<WallPanelProps> = ({editor, wallIndex}) => {
             label="Wall options"
             onPress={() => editor.openSheet({kind: 'wallMenu', wallIndex})}
           />
-          <IconButton icon={X} label="Deselect wall" onPress={() => editor.selectWall(null)} />
+          {isNarrow ? (
+            <DevicesChip isCollapsible backdrop="surface" />
+          ) : (
+            <IconButton icon={X} label="Deselect wall" onPress={() => editor.selectWall(null)} />
+          )}
         </View>
       </PanelHeading>
       {!isNarrow && (
@@ -91,6 +95,6 @@ export const WallPanel: FC<WallPanelProps> = ({editor, wallIndex}) => {
 };
 
 const styles = StyleSheet.create({
-  openingButtons: {...buttonRowStyles.row, flexGrow: 1, minWidth: 216},
+  openingButtons: {...buttonRowStyles.row, flexGrow: 1, minWidth: 220},
   iconButtons: {flexDirection: 'row', marginHorizontal: -6},
 });

@@ -1,3 +1,4 @@
+import Calculator from 'lucide-react-native/icons/calculator';
 import Eraser from 'lucide-react-native/icons/eraser';
 import List from 'lucide-react-native/icons/list';
 import VectorSquare from 'lucide-react-native/icons/vector-square';
@@ -34,6 +35,12 @@ export const WallMenuSheet: FC<WallMenuSheetProps> = ({editor, wallIndex}) => {
       description: 'Every length, door and window',
       icon: List,
       onPress: () => editor.openSheet({kind: 'wallList'}),
+    },
+    {
+      label: 'Quantities',
+      description: 'Flooring, skirting and paint',
+      icon: Calculator,
+      onPress: () => editor.openSheet({kind: 'quantities'}),
     },
   ];
   if (editor.room.content.walls[wallIndex].lengthMm !== null) {

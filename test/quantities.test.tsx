@@ -34,6 +34,18 @@ it('takes the ceiling height from the laser', async () => {
   expect(screen.getByLabelText('Walls: 35.00 m²')).toBeOnTheScreen();
 });
 
+it('asks whether a bare 8 for an imperial ceiling means feet', async () => {
+  await openRoom(undefined, {unitSystem: 'imperial'});
+  await pressButton('Quantities');
+  await pressButton('Ceiling height: not set');
+  await typeText('Length', '8');
+  await pressButton('Set height');
+
+  await pressButton('8 ft');
+
+  expect(screen.getByLabelText(`Ceiling height: 8' 0"`)).toBeOnTheScreen();
+});
+
 it('takes a missing door height from the keypad', async () => {
   const room = addOpening(createUtilityRoom(), 0, {kind: 'door', widthMm: 900, offsetMm: 100});
   await openSavedItem({content: {...room, quantityInputs: {ceilingHeight: CEILING_HEIGHT}}});

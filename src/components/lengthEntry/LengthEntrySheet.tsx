@@ -15,16 +15,14 @@ import {ErrorText} from '../text/ErrorText';
 import {Keypad, type TextEdit} from './Keypad';
 import {LastReadingBanner} from './LastReadingBanner';
 import {LengthField} from './LengthField';
-import {useLengthForm} from './useLengthForm';
+import {useLengthForm, type LengthFormOptions} from './useLengthForm';
 
-interface LengthEntrySheetProps {
+interface LengthEntrySheetProps extends LengthFormOptions {
   title: string;
   lengthUnit: LengthUnit;
   submitLabel: string;
   /** The current or default value, shown while the field is empty. */
   placeholderMm?: number | null;
-  /** Pass 0 for an offset. The default is 1. */
-  minimumMm?: number;
   /** If true, a laser reading waits as "Last reading" instead of being submitted at once. */
   isReplacing?: boolean;
   /** Receives each typed or laser length. The field is cleared; the caller may close the sheet or leave it open for the next. */
@@ -45,18 +43,18 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
   lengthUnit,
   submitLabel,
   placeholderMm = null,
-  minimumMm,
   isReplacing,
   onSubmit,
   onSubmitLast,
   onBack,
   hasUnsavedInput,
   children,
+  ...formOptions
 }) => {
   const {requestClose} = useContext(SheetContext);
   const inputRef = useRef<TextInput>(null);
   const [usesSystemKeyboard, setUsesSystemKeyboard] = useState(false);
-  const form = useLengthForm(lengthUnit, minimumMm);
+  const form = useLengthForm(lengthUnit, formOptions);
   const laser = useLaserReading({
     isEnabled: true,
     hasEmptyTarget: !isReplacing && form.text === '',

@@ -18,18 +18,18 @@ const SYNTAX_MESSAGES: Record<Exclude<LengthErrorCode, 'belowMinimum' | 'aboveMa
   fractionalFeetWithInches: 'Use whole feet when inches follow.',
 };
 
-/** `alternativeMm` is the input read as millimetres, if that is plausible. */
+/** `suggestion` is another plausible interpretation of the input. */
 export function describeLengthError(
   errorCode: LengthErrorCode,
   unit: LengthUnit,
-  alternativeMm: number | null,
+  suggestion?: string,
 ): string {
   switch (errorCode) {
     case 'belowMinimum':
       return `The shortest length is ${formatLength(1, isMetricUnit(unit) ? 'mm' : unit)}.`;
     case 'aboveMaximum': {
       const message = `That’s over ${isMetricUnit(unit) ? '200 m' : formatLength(MAX_LENGTH_MM, unit)}.`;
-      return alternativeMm === null ? message : `${message} Did you mean ${alternativeMm} mm?`;
+      return suggestion ? `${message} Did you mean ${suggestion}?` : message;
     }
     default:
       return SYNTAX_MESSAGES[errorCode];

@@ -2,7 +2,11 @@ import {useFormik} from 'formik';
 import {useRef} from 'react';
 import type {LengthErrorCode} from '../../domain/length/lengthSyntax';
 import type {MeasuredLength, StoredLength} from '../../domain/length/measuredLength';
-import {getMillimetreAlternative, parseLength} from '../../domain/length/parseLength';
+import {
+  getFeetAlternative,
+  getMillimetreAlternative,
+  parseLength,
+} from '../../domain/length/parseLength';
 import {isMetricUnit, type LengthUnit} from '../../domain/length/units';
 import {useServices} from '../../hooks/useServices';
 import {describeLengthError} from './describeLengthError';
@@ -24,7 +28,7 @@ interface LengthForm {
   /** How `text` is read; null while it is invalid. */
   length: StoredLength | null;
   error: string | null;
-  /** The two interpretations of a submitted bare number that may be millimetres; otherwise empty. */
+  /** The two interpretations of a submitted bare number that is ambiguous; otherwise empty. */
   choices: {label: string; onPress: () => void}[];
   setText: (text: string) => void;
   setUnit: (unit: LengthUnit) => void;
@@ -32,13 +36,43 @@ interface LengthForm {
   submitForm: (onLength: LengthListener) => void;
 }
 
-export function useLengthForm(initialUnit: LengthUnit, minimumMm?: number): LengthForm {
+export interface LengthFormOptions {
+  /** Pass 0 for an offset. The default is 1. */
+  minimumMm?: number;
+  /** True for a wall or ceiling, where a small bare number may mean feet rather than inches. */
+  isRoomDimension?: boolean;
+}
+
+/** Returns the other plausible interpretation of a bare number, if there is one. */
+function findAlternative(
+  text: string,
+  unit: LengthUnit,
+  isRoomDimension = false,
+): (StoredLength & {label: string}) | null {
+  const millimetreValueMm = getMillimetreAlternative(text, unit);
+  if (millimetreValueMm !== null) {
+    return {
+      label: `${millimetreValueMm} mm`,
+      valueMm: millimetreValueMm,
+      entryUnitSystem: 'metric',
+    };
+  }
+  const feetValueMm = isRoomDimension ? getFeetAlternative(text, unit) : null;
+  return feetValueMm === null
+    ? null
+    : {label: `${text.trim()} ft`, valueMm: feetValueMm, entryUnitSystem: 'imperial'};
+}
+
+export function useLengthForm(
+  initialUnit: LengthUnit,
+  {minimumMm, isRoomDimension}: LengthFormOptions,
+): LengthForm {
   const listenerRef = useRef<LengthListener>(null);
   const {haptics} = useServices();
   const form = useFormik({initialValues: {text: '', unit: initialUnit}, onSubmit: handleSubmit});
   const {text, unit} = form.values;
   const parsed = parseLength(text, unit, minimumMm);
-  const alternativeMm = getMillimetreAlternative(text, unit);
+  const alternative = findAlternative(text, unit, isRoomDimension);
   const isSubmitted = form.submitCount > 0;
 
   // resetForm also zeroes submitCount, so an edit withdraws the error or the choices.
@@ -52,30 +86,27 @@ export function useLengthForm(initialUnit: LengthUnit, minimumMm?: number): Leng
   }
 
   function handleSubmit(): void {
-    if (parsed.isValid && alternativeMm === null) {
+    if (parsed.isValid && alternative === null) {
       recordLength(parsed);
     }
   }
 
   const isErrorVisible =
     !parsed.isValid && (isSubmitted || IMMEDIATE_ERROR_CODES.includes(parsed.errorCode));
-  const needsChoice = parsed.isValid && alternativeMm !== null && isSubmitted;
+  const needsChoice = parsed.isValid && alternative !== null && isSubmitted;
 
   return {
     text,
     unit,
     length: parsed.isValid ? parsed : null,
-    error: isErrorVisible ? describeLengthError(parsed.errorCode, unit, alternativeMm) : null,
+    error: isErrorVisible ? describeLengthError(parsed.errorCode, unit, alternative?.label) : null,
     choices: needsChoice
       ? [
           {
             label: `${text.trim()} ${isMetricUnit(unit) ? unit : 'in'}`,
             onPress: () => recordLength(parsed),
           },
-          {
-            label: `${alternativeMm} mm`,
-            onPress: () => recordLength({valueMm: alternativeMm, entryUnitSystem: 'metric'}),
-          },
+          {label: alternative.label, onPress: () => recordLength(alternative)},
         ]
       : [],
     setText: nextText => setValues({text: nextText}),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {formatLength} from './formatLength';
-import {getMillimetreAlternative, parseLength} from './parseLength';
+import {getFeetAlternative, getMillimetreAlternative, parseLength} from './parseLength';
 
 const unitArbitrary = fc.constantFrom('m', 'cm', 'mm', 'ft-in', 'in');
 
@@ -97,5 +97,16 @@ describe('getMillimetreAlternative', () => {
     ['250000', 'm', null],
   ])('maps %j with default unit %s to %j', (input, defaultUnit, expectedMm) => {
     expect(getMillimetreAlternative(input, defaultUnit)).toBe(expectedMm);
+  });
+});
+
+describe('getFeetAlternative', () => {
+  it.each([
+    ['8', 'ft-in', 2438],
+    ['96', 'ft-in', null],
+    ['8"', 'ft-in', null],
+    ['8', 'in', null],
+  ])('maps %j with default unit %s to %j', (input, defaultUnit, expectedMm) => {
+    expect(getFeetAlternative(input, defaultUnit)).toBe(expectedMm);
   });
 });

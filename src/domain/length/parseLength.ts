@@ -16,6 +16,9 @@ export type ParsedLength =
 /** Above this, a number typed with no unit is more likely to be millimetres. */
 const MAX_UNCONFIRMED_LENGTH_MM = 30_000;
 
+/** Below this many inches, a bare number for a wall or ceiling is more likely to be feet. */
+const MIN_UNCONFIRMED_INCHES = 36;
+
 function checkRange(
   result: SyntaxResult,
   entryUnitSystem: UnitSystem,
@@ -76,4 +79,15 @@ export function getMillimetreAlternative(input: string, defaultUnit: LengthUnit)
     : parsed.errorCode === 'aboveMaximum';
   const alternativeMm = Math.round(parseDecimal(text));
   return isLong && alternativeMm <= MAX_LENGTH_MM ? alternativeMm : null;
+}
+
+/** Returns `input` read as feet, in mm, if it is a small bare number that 'ft-in' reads as inches. Returns null otherwise. */
+export function getFeetAlternative(input: string, defaultUnit: LengthUnit): number | null {
+  const text = normalizeLengthInput(input);
+  const isAmbiguous =
+    defaultUnit === 'ft-in' &&
+    DECIMAL_PATTERN.test(text) &&
+    parseDecimal(text) < MIN_UNCONFIRMED_INCHES;
+  const parsed = parseLength(`${text}'`, defaultUnit);
+  return isAmbiguous && parsed.isValid ? parsed.valueMm : null;
 }

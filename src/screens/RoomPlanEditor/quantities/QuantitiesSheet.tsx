@@ -43,6 +43,7 @@ export const QuantitiesSheet: FC<QuantitiesSheetProps> = ({
           title="Ceiling height"
           lengthUnit={lengthUnit}
           placeholderMm={ceilingHeight?.valueMm}
+          isRoomDimension
           isReplacing={ceilingHeight !== undefined}
           submitLabel="Set height"
           onSubmit={({valueMm, entryUnitSystem}) =>

@@ -43,6 +43,7 @@ export const WallLengthSheet: FC<WallLengthSheetProps> = ({editor, wallIndex}) =
       title={`Wall ${getWallName(wallIndex)}`}
       lengthUnit={editor.lengthUnit}
       placeholderMm={lengthMm}
+      isRoomDimension
       isReplacing={lengthMm !== null}
       submitLabel={nextWallIndex === null ? 'Done' : 'Next wall'}
       onSubmit={recordLength}>

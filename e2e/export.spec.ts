@@ -1,7 +1,8 @@
 import {expect} from '@playwright/test';
 import {shareFile, tapButton, tapControl, test} from './support/app';
-import {createMeasurementItem, createRoomItem, openSeededProject} from './support/exportFixtures';
+import {createMeasurementItem, createRoomItem} from './support/exportFixtures';
 import {readPdf} from './support/pdf';
+import {openSeededProject} from './support/seedLibrary';
 
 test.use({deviceScaleFactor: 2});
 

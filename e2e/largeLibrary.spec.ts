@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {openHome, restartApp, tapButton, test} from './support/app';
-import {seedRecords} from './support/seedRecords';
+import {seedRecords} from './support/seedLibrary';
 
 const RECORD_COUNT = 1000;
 const MAX_MOUNTED_COUNT = 50;

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {SAMPLE_MARKUP} from '../dev/sample/sampleMarkup';
 import {openNewMeasurement, openSavedItem} from './support/editor';
 import {readStoredRecords} from './support/fixtures';
 import {pressButton} from './support/interactions';
@@ -50,6 +51,19 @@ it('removes a photo', async () => {
   await pressButton('Save');
 
   expect(readStoredRecords(services, 'item')).toMatchObject([{photoPath: null}]);
+});
+
+it('keeps the shapes when a mark-up’s photo is replaced', async () => {
+  const {services} = await openSavedItem({content: SAMPLE_MARKUP, hasPhoto: true});
+  await pressButton('Marks');
+  await pressButton('Replace photo');
+  await pressButton('Take a photo');
+
+  await pressButton('Save');
+
+  const [{photoPath}] = readStoredRecords(services, 'item');
+  expect(services.fileSystem.files.get(photoPath)).toBe('file:///tmp/camera.jpg');
+  expect(readStoredRecords(services, 'content')).toEqual([SAMPLE_MARKUP]);
 });
 
 describe('with the camera denied', () => {

@@ -133,13 +133,19 @@ describe('a saved item with an unsaved reading', () => {
   });
 });
 
-it('does not save an untouched new item', async () => {
-  await openNewMeasurement();
+it.each([
+  ['Save', 'There’s nothing to save yet.'],
+  ['Export', 'There’s nothing to export yet.'],
+])(
+  'explains why %s does nothing for an untouched new item',
+  async (buttonName, expectedMessage) => {
+    await openNewMeasurement();
 
-  await pressButton('Save');
+    await pressButton(buttonName);
 
-  expect(screen.getByText('There’s nothing to save yet.')).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  },
+);
 
 it('does not count a unit toggle as an edit', async () => {
   await openSavedItem();

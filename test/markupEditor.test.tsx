@@ -103,7 +103,7 @@ it('exports the photo with tables of its readings and notes', async () => {
   await pressButton('Export');
 
   expect((await sharePdf(services)).text).toContain(
-    'Marked photo Mark Label Source Length Line 1 Typed 1.100 m Notes Replace tap',
+    'Marked photo Mark Length Label Source Line 1 1.100 m Typed Notes Replace tap',
   );
 });
 

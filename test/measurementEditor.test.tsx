@@ -66,7 +66,7 @@ describe('with a laser connected', () => {
   });
 
   it('records nothing while another screen has the focus', async () => {
-    await pressButton('Export');
+    await pressButton(/^Devices:/);
 
     await emitReading(services, 762);
 

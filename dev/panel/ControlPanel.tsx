@@ -20,6 +20,7 @@ interface ControlPanelProps {
 export const ControlPanel: FC<ControlPanelProps> = ({preview, onRestart}) => {
   const {permissions, faults, bluetooth} = preview;
   const [isOpen, setIsOpen] = useState(false);
+  const [isLoadingSample, setIsLoadingSample] = useState(false);
   // The fakes are mutable objects, so the panel re-reads them after each change and on a timer.
   const [, refreshPanel] = useReducer((renderCount: number) => renderCount + 1, 0);
 
@@ -27,6 +28,11 @@ export const ControlPanel: FC<ControlPanelProps> = ({preview, onRestart}) => {
     const intervalId = setInterval(refreshPanel, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, []);
+
+  const loadSampleJob = () => {
+    setIsLoadingSample(true);
+    void preview.loadSampleJob().then(onRestart);
+  };
 
   return (
     <>
@@ -36,6 +42,17 @@ export const ControlPanel: FC<ControlPanelProps> = ({preview, onRestart}) => {
       <div className="panel-body" data-open={isOpen} onChange={refreshPanel}>
         <h1>Chalkline preview</h1>
         <p>The phone app, with simulated tools and system services.</p>
+        <PanelSection title="Data">
+          <button disabled={isLoadingSample} onClick={loadSampleJob}>
+            Load a sample job
+          </button>
+          <button onClick={onRestart}>Restart app</button>
+          <button
+            className="destructive"
+            onClick={() => void preview.deleteAllData().then(onRestart)}>
+            Reset
+          </button>
+        </PanelSection>
         <LaserSection bluetooth={bluetooth} />
         <LightSection bluetooth={bluetooth} />
         <PanelSection title="Phone settings">
@@ -66,17 +83,6 @@ export const ControlPanel: FC<ControlPanelProps> = ({preview, onRestart}) => {
               }
             />
           ))}
-        </PanelSection>
-        <PanelSection title="Data">
-          <button onClick={() => void preview.loadSampleJob().then(onRestart)}>
-            Load a sample job
-          </button>
-          <button onClick={onRestart}>Restart app</button>
-          <button
-            className="destructive"
-            onClick={() => void preview.deleteAllData().then(onRestart)}>
-            Reset
-          </button>
         </PanelSection>
       </div>
     </>

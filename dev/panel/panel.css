@@ -123,6 +123,10 @@ button.destructive {
 }
 
 @media (width < 900px) {
+  body {
+    gap: 0;
+  }
+
   .panel-toggle {
     display: block;
     position: fixed;

@@ -1,6 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {CaptureHost} from '../../src/components/capture/CaptureHost';
-import {ItemThumbnail} from '../../src/components/drawing/ItemThumbnail';
+import {ThumbnailDrawing} from '../../src/components/drawing/ThumbnailDrawing';
 import type {ItemDocument} from '../../src/domain/item';
 import {ServicesContext} from '../../src/hooks/useServices';
 import type {AppServices} from '../../src/services/AppServices';
@@ -18,7 +18,7 @@ export function captureThumbnail(
     root.render(
       <ServicesContext value={services}>
         <CaptureHost
-          element={<ItemThumbnail document={itemDocument} lengthUnit="m" />}
+          element={<ThumbnailDrawing document={itemDocument} lengthUnit="m" />}
           format="jpg"
           timeoutMs={TIMEOUT_MS}
           onSuccess={resolve}

@@ -1,5 +1,6 @@
 import {tapButton, tapControl, test} from '../support/app';
-import {createMeasurementItem, createRoomItem, openSeededProject} from '../support/exportFixtures';
+import {createMeasurementItem, createRoomItem} from '../support/exportFixtures';
+import {openSeededProject} from '../support/seedLibrary';
 import {captureState} from './captureState';
 
 const LONG_NAME = 'The Old Rectory, Church Lane, Upper Slaughter, east wing 2nd';
@@ -63,7 +64,7 @@ test('report', async ({page}) => {
 test('report with an unreadable item', async ({page}) => {
   await openSeededProject(page, ITEMS, OPTIONS);
   await page.evaluate(() =>
-    window.preview.services.keyValueStorage.setMany({'content:item-1': '{'}),
+    window.preview.services.keyValueStorage.setMany({'content:project-0-item-1': '{'}),
   );
   await tapButton(page, 'Share project');
   await page.getByText('1 item couldn’t be read').waitFor();

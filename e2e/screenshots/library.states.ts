@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {openHome, restartApp, tapButton, tapControl, test} from '../support/app';
 import {connectLaser} from '../support/bluetooth';
-import {seedRecords} from '../support/seedRecords';
+import {seedRecords} from '../support/seedLibrary';
 import {captureState} from './captureState';
 
 const DAY_MS = 86_400_000;

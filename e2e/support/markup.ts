@@ -1,5 +1,5 @@
 import {openHome, tapButton, tapControl} from './app';
-import {openSeededProject} from './exportFixtures';
+import {openSeededProject} from './seedLibrary';
 import {dragTouch} from './touch';
 
 export async function openNewMarkup(page) {

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {openHome, tapButton} from './app';
-import {openSeededProject} from './exportFixtures';
+import {openSeededProject} from './seedLibrary';
 import {dragTouch} from './touch';
 
 export function getCanvas(page) {

@@ -1,5 +1,5 @@
-import type {FloorArea, Item} from './item';
 import {sumNumbers} from '../utils/sumNumbers';
+import type {FloorArea, Item} from './item';
 
 interface ProjectFloorArea {
   /** Null if no room plan has an area. An estimate if the area of any room is one. */

@@ -70,21 +70,21 @@ export interface CrashReporter {
   enable(isEnabled: boolean): void;
 }
 
-export interface Haptics {
+interface Haptics {
   playTick(): void;
 }
 
-export interface KeepAwake {
+interface KeepAwake {
   setEnabled(isEnabled: boolean): void;
 }
 
-export interface Locale {
+interface Locale {
   getUnitSystem(): UnitSystem;
   /** Returns the ISO 3166-1 alpha-2 code, such as "GB". */
   getCountryCode(): string;
 }
 
-export interface Splash {
+interface Splash {
   hide(): Promise<void>;
 }
 

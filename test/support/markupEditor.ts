@@ -53,7 +53,7 @@ export async function openSavedMarkup(shapes = [], settings = {}) {
 /** `fractions` are [x, y] pairs relative to the unzoomed photo. */
 export function dragOnPhoto(fractions, endState = State.END) {
   const [start, ...laterPoints] = fractions.map(getCanvasPoint);
-  return fireGesture('markup-drag', [
+  return fireGesture('canvas-drag', [
     {...start, state: State.BEGAN},
     ...[start, ...laterPoints].map(point => ({...point, state: State.ACTIVE})),
     {...laterPoints.at(-1), state: endState},
@@ -61,7 +61,7 @@ export function dragOnPhoto(fractions, endState = State.END) {
 }
 
 export function tapOnPhoto(fraction) {
-  return fireGesture('markup-tap', [getCanvasPoint(fraction)]);
+  return fireGesture('canvas-tap', [getCanvasPoint(fraction)]);
 }
 
 export function selectTool(name) {

@@ -66,12 +66,12 @@ async function fireGesture(testId, events) {
 /** Taps each [x, y] pair. */
 export async function tapCanvas(...coordinates) {
   for (const [x, y] of coordinates) {
-    await fireGesture('plan-tap', [{state: State.ACTIVE, x, y}]);
+    await fireGesture('canvas-tap', [{state: State.ACTIVE, x, y}]);
   }
 }
 
 export function dragHandle(start, end) {
-  return fireGesture('vertex-drag', [
+  return fireGesture('canvas-drag', [
     {state: State.BEGAN, ...start},
     {state: State.ACTIVE, ...start},
     {state: State.ACTIVE, ...end},

@@ -2,12 +2,12 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOpenDevices} from '../../hooks/useOpenDevices';
+import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 import {colors} from '../../theme/colors';
 import {radii, sizes, spacing} from '../../theme/metrics';
 import {Touchable} from '../controls/Touchable';
 import {AppText} from '../text/AppText';
 import type {ConnectionSummary} from './connectionSummary';
-import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 
 const BACKDROP_COLORS = {
   dark: {

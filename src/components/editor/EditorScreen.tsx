@@ -1,10 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {selectProject} from '../../core/library.slice';
 import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
-import type {Size} from '../../domain/geometry/point';
 import type {ItemContent} from '../../domain/item';
 import type {ItemEditor, SheetState} from '../../hooks/editor/useItemEditor';
 import {useLaserStandby} from '../../hooks/editor/useLaserStandby';
@@ -17,20 +16,18 @@ import {showToast} from '../../utils/toasts';
 import {useOffscreenCapture} from '../capture/useOffscreenCapture';
 import {Button} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
+import {ThumbnailDrawing} from '../drawing/ThumbnailDrawing';
 import {Banner} from '../layout/Banner';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
 import {SheetHost} from '../sheets/SheetHost';
 import {SharedEditorSheet} from './SharedEditorSheet';
 
-const THUMBNAIL_SIZE: Size = {width: 168, height: 168};
 const THUMBNAIL_TIMEOUT_MS = 3000;
 
 interface EditorScreenProps<Content extends ItemContent, OwnSheet extends SheetState> {
   editor: ItemEditor<Content, OwnSheet>;
   isDark?: boolean;
-  /** Draws the current document at `size`. Called at Save only. */
-  renderThumbnail: (size: Size) => ReactNode;
   /** The body of `editor.sheet` if that is one of the editor's own sheets; otherwise it must render nothing. */
   ownSheet: ReactNode;
   children: ReactNode;
@@ -40,11 +37,11 @@ interface EditorScreenProps<Content extends ItemContent, OwnSheet extends SheetS
 export const EditorScreen = <Content extends ItemContent, OwnSheet extends SheetState>({
   editor,
   isDark,
-  renderThumbnail,
   ownSheet,
   children,
 }: EditorScreenProps<Content, OwnSheet>): ReactNode => {
   const {document, unitSystem, projectId, isReadOnly, isDirty} = editor;
+  const isEmpty = editor.isNew && !isDirty;
   const navigation = useAppNavigation();
   const projectName = useAppSelector(state => selectProject(state, projectId)?.name);
   const {captureElement, captureHost} = useOffscreenCapture();
@@ -53,19 +50,27 @@ export const EditorScreen = <Content extends ItemContent, OwnSheet extends Sheet
   const saveToProject = (targetProjectId: string) =>
     editor.saveDocument(targetProjectId, () =>
       captureElement(
-        <View style={styles.thumbnail}>{renderThumbnail(THUMBNAIL_SIZE)}</View>,
+        <ThumbnailDrawing document={document} lengthUnit={editor.lengthUnit} />,
         'jpg',
         THUMBNAIL_TIMEOUT_MS,
       ),
     );
 
   const handleSavePress = () => {
-    if (editor.isNew && !isDirty) {
+    if (isEmpty) {
       showToast('info', 'There’s nothing to save yet.');
     } else if (projectId === null) {
       editor.openSheet({kind: 'projectPicker'});
     } else {
       saveToProject(projectId);
+    }
+  };
+
+  const handleExportPress = () => {
+    if (isEmpty) {
+      showToast('info', 'There’s nothing to export yet.');
+    } else {
+      navigation.navigate(ROUTES.export, {document, unitSystem, projectId});
     }
   };
 
@@ -80,7 +85,7 @@ export const EditorScreen = <Content extends ItemContent, OwnSheet extends Sheet
           icon={Share}
           label="Export"
           color={colors.textOnDark}
-          onPress={() => navigation.navigate(ROUTES.export, {document, unitSystem, projectId})}
+          onPress={handleExportPress}
         />
         {(!isReadOnly || isDirty) && (
           <Button label="Save" size="medium" isBusy={editor.isSaving} onPress={handleSavePress} />
@@ -112,12 +117,5 @@ export const EditorScreen = <Content extends ItemContent, OwnSheet extends Sheet
 };
 
 const styles = StyleSheet.create({
-  thumbnail: {
-    ...THUMBNAIL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.surfaceMuted,
-  },
   banner: {marginTop: spacing.sm, marginHorizontal: spacing.md},
 });

@@ -2,11 +2,11 @@ import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {FC} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {tones, type Tone} from '../../theme/colors';
 import {radii, sizes, spacing} from '../../theme/metrics';
 import {Button} from '../controls/Button';
 import {LengthText} from '../text/LengthText';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface BannerProps {
   tone: Tone;

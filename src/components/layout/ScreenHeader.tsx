@@ -2,12 +2,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 import {colors} from '../../theme/colors';
 import {radii, sizes, spacing} from '../../theme/metrics';
 import {IconButton} from '../controls/IconButton';
 import {Touchable} from '../controls/Touchable';
 import {AppText} from '../text/AppText';
-import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 
 interface ScreenHeaderProps {
   title: string;

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type {FC} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {selectIsLaserConnected, selectTriggerableLaserId} from '../../core/devices.slice';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useServices} from '../../hooks/useServices';
 import {colors} from '../../theme/colors';
@@ -10,7 +11,6 @@ import {showToast} from '../../utils/toasts';
 import {Button} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
 import {AppText} from '../text/AppText';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface LaserWaitingRowProps {
   /** The size of the buttons that the row replaces. */

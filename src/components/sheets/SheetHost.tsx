@@ -6,10 +6,10 @@ import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/metrics';
 import {Button} from '../controls/Button';
+import {isWithinDoubleTapInterval} from '../controls/doubleTapGuard';
 import {SectionHeader} from '../layout/SectionHeader';
 import {ToastHost} from '../layout/ToastHost';
 import {SheetContext} from './SheetContext';
-import {isWithinDoubleTapInterval} from '../controls/doubleTapGuard';
 
 const ENTRANCE_OFFSET_PT = 80;
 

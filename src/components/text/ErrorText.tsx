@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {AppText} from './AppText';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface ErrorTextProps {
   children: string;

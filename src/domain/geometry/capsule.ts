@@ -19,7 +19,7 @@ function isBefore(first: Capsule, second: Capsule, axis: 'x' | 'y'): boolean {
   );
 }
 
-function hasEndWithinReach({start, end, radius}: Capsule, other: Capsule): boolean {
+function hasEndpointOverlap({start, end, radius}: Capsule, other: Capsule): boolean {
   return getDistanceToCapsule(start, other) < radius || getDistanceToCapsule(end, other) < radius;
 }
 
@@ -34,8 +34,8 @@ export function hasCapsuleOverlap(first: Capsule, second: Capsule): boolean {
     return false;
   }
   return (
-    hasEndWithinReach(first, second) ||
-    hasEndWithinReach(second, first) ||
+    hasEndpointOverlap(first, second) ||
+    hasEndpointOverlap(second, first) ||
     hasCrossing(first, second)
   );
 }

@@ -31,7 +31,7 @@ export function interpolatePoint(start: Point, end: Point, fraction: number): Po
   return addPoints(start, scalePoint(subtractPoints(end, start), fraction));
 }
 
-export function getNearestPointOnSegment(point: Point, start: Point, end: Point): Point {
+function getNearestPointOnSegment(point: Point, start: Point, end: Point): Point {
   const segment = subtractPoints(end, start);
   const offset = subtractPoints(point, start);
   const squaredLength = segment.x ** 2 + segment.y ** 2;

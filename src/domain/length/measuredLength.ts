@@ -1,5 +1,5 @@
-import {MM_PER_SIXTEENTH, type UnitSystem} from './units';
 import {sumNumbers} from '../../utils/sumNumbers';
+import {MM_PER_SIXTEENTH, type UnitSystem} from './units';
 
 export const READING_SOURCES = ['laser', 'manual'] as const;
 export type ReadingSource = (typeof READING_SOURCES)[number];

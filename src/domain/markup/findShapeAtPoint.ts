@@ -1,7 +1,7 @@
 import type {Point} from '../geometry/point';
+import {containsPoint, expandRectangle} from '../geometry/rectangle';
 import type {MarkupLayout} from './layOutMarkup';
 import type {Shape} from './markupContent';
-import {containsPoint, expandRectangle} from './rectangles';
 import {getDistanceToStroke, getShapeBounds} from './shapeGeometry';
 
 const STROKE_HIT_RADIUS_PT = 22;

@@ -7,10 +7,10 @@ import {
   type Size,
 } from '../geometry/point';
 import {getBounds, getCenter, type Rectangle} from '../geometry/rectangle';
+import {containsPoint, expandRectangle} from '../geometry/rectangle';
 import {MARK_METRICS} from './markMetrics';
 import type {Shape} from './markupContent';
 import {convertToFramePoints, type PhotoFrame} from './photoFrame';
-import {containsPoint, expandRectangle} from './rectangles';
 
 // In mark units.
 export const LABEL_EDGE_MARGIN = 3;
@@ -93,8 +93,8 @@ export function getLabelCandidates(shape: Shape, size: Size, frame: PhotoFrame):
     default: {
       const bounds = getBounds(points);
       const [below, above] = getOuterCandidates(bounds, size, frame);
-      const hasRoomBelow = below.y >= bounds.y + bounds.height;
-      return hasRoomBelow ? [below, above] : [above, below];
+      const fitsBelow = below.y >= bounds.y + bounds.height;
+      return fitsBelow ? [below, above] : [above, below];
     }
   }
 }

@@ -4,10 +4,9 @@ import {
   createShapeFixture,
   TEST_FRAME,
 } from '../../../test/support/markupFixtures';
-import {getCenter} from '../geometry/rectangle';
+import {getCenter, containsPoint, getVertices, hasOverlap} from '../geometry/rectangle';
 import {layOutMarkup} from './layOutMarkup';
 import {convertToFramePoints, createPhotoFrame} from './photoFrame';
-import {containsPoint, getVertices, hasOverlap} from './rectangles';
 
 const PROPERTY_OPTIONS = {seed: 4, numRuns: 300};
 const LONGEST_VALUE_MM = 199_998;

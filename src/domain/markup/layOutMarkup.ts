@@ -1,4 +1,5 @@
 import type {Rectangle} from '../geometry/rectangle';
+import {hasOverlap} from '../geometry/rectangle';
 import {formatLength} from '../length/formatLength';
 import type {LengthUnit} from '../length/units';
 import {getLabelCandidates, LABEL_EDGE_MARGIN} from './getLabelCandidates';
@@ -6,7 +7,6 @@ import {MARK_METRICS} from './markMetrics';
 import {getShapeReading, type MarkupContent, type Shape} from './markupContent';
 import {measureLabel, type LabelSize} from './measureLabel';
 import type {PhotoFrame} from './photoFrame';
-import {hasOverlap} from './rectangles';
 import {getLineEndpoints} from './shapeGeometry';
 
 /** A note or a formatted reading, with its box in frame points. */

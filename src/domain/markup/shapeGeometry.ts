@@ -1,8 +1,8 @@
 import {getDistanceToSegment, type Point, type Size} from '../geometry/point';
 import {getBounds, getCenter, type Rectangle} from '../geometry/rectangle';
+import {getVertices} from '../geometry/rectangle';
 import type {Shape} from './markupContent';
 import {convertToFramePoints} from './photoFrame';
-import {getVertices} from './rectangles';
 
 const ELLIPSE_SEGMENT_COUNT = 48;
 

@@ -1,8 +1,8 @@
+import {sumNumbers} from '../../utils/sumNumbers';
 import {getExactLengthMm} from '../length/measuredLength';
 import {getRoomFigures} from '../roomPlan/getRoomFigures';
 import type {Opening, RoomPlanContent} from '../roomPlan/roomPlanContent';
 import {roundUpQuantity} from './quantityUnits';
-import {sumNumbers} from '../../utils/sumNumbers';
 
 /** A null field lacks an input. */
 export interface RoomQuantities {

@@ -3,19 +3,19 @@ import {MM_PER_INCH, type UnitSystem} from '../length/units';
 import {getEndOffsetMm, getWallOpenings} from './openings';
 import type {Opening, OpeningKind} from './roomPlanContent';
 
-const USUAL_WIDTHS_MM: Record<UnitSystem, Record<OpeningKind, number>> = {
+const DEFAULT_WIDTHS_MM: Record<UnitSystem, Record<OpeningKind, number>> = {
   metric: {door: 900, window: 1200},
   imperial: {door: Math.round(32 * MM_PER_INCH), window: Math.round(36 * MM_PER_INCH)},
 };
 const OFFSET_STEPS_MM: Record<UnitSystem, number> = {metric: 10, imperial: MM_PER_INCH};
 
-interface OpeningSite {
+interface WallContext {
   wallId: string;
   wallLengthMm: number;
   roomOpenings: readonly Opening[];
 }
 
-function findLongestFreeSpan({wallId, wallLengthMm, roomOpenings}: OpeningSite) {
+function findLongestFreeSpan({wallId, wallLengthMm, roomOpenings}: WallContext) {
   const openings = getWallOpenings(roomOpenings, wallId);
   const spans = [0, ...openings.map(getEndOffsetMm)].map((startMm, index) => ({
     startMm,
@@ -28,15 +28,15 @@ function findLongestFreeSpan({wallId, wallLengthMm, roomOpenings}: OpeningSite) 
 export function createDefaultOpening(
   kind: OpeningKind,
   unitSystem: UnitSystem,
-  site: OpeningSite,
+  wallContext: WallContext,
 ): Opening {
-  const widthMm = USUAL_WIDTHS_MM[unitSystem][kind];
+  const widthMm = DEFAULT_WIDTHS_MM[unitSystem][kind];
   const stepMm = OFFSET_STEPS_MM[unitSystem];
-  const {startMm, lengthMm} = findLongestFreeSpan(site);
+  const {startMm, lengthMm} = findLongestFreeSpan(wallContext);
   const marginMm = Math.floor(Math.max(0, lengthMm - widthMm) / 2 / stepMm) * stepMm;
   return {
     id: createId(),
-    wallId: site.wallId,
+    wallId: wallContext.wallId,
     kind,
     widthMm,
     offsetMm: Math.round(startMm + marginMm),

@@ -2,10 +2,10 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/text/AppText';
 import type {Device} from '../../domain/device';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatCount';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 interface DevicesHeadlineProps {
   devices: readonly Device[];

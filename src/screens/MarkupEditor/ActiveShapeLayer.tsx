@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {useOneFingerGesture} from '../../components/canvas/useOneFingerGesture';
 import {MarkupDrawing} from '../../components/drawing/markup/MarkupDrawing';
 import {filterLayout, layOutMarkup, type MarkupLayout} from '../../domain/markup/layOutMarkup';
 import type {Shape} from '../../domain/markup/markupContent';
@@ -9,7 +10,6 @@ import {SelectionHandles} from './SelectionHandles';
 import {TouchSurface} from './TouchSurface';
 import type {MarkupEditorState} from './useMarkupEditor';
 import {useMarkupTouch} from './useMarkupTouch';
-import {useOneFingerGesture} from './useOneFingerGesture';
 import type {PhotoViewport} from './usePhotoViewport';
 
 interface ActiveShapeLayerProps {
@@ -29,7 +29,10 @@ export const ActiveShapeLayer: FC<ActiveShapeLayerProps> = ({
   const {selectedShape, lengthUnit} = editor;
   const {frame, visibleRegion, drawnRegion, zoom} = viewport;
   const {handlers, dragPreview} = useMarkupTouch(editor, layout, visibleRegion);
-  const editGesture = useOneFingerGesture(handlers, !editor.isReadOnly);
+  const editGesture = useOneFingerGesture(handlers, {
+    isTapEnabled: !editor.isReadOnly,
+    isDragEnabled: !editor.isReadOnly,
+  });
   const isTracing = dragPreview !== null && editor.tool === 'freeform';
   const outlinedShape = isTracing ? undefined : (dragPreview?.shape ?? selectedShape);
 

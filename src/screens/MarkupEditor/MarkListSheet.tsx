@@ -1,6 +1,7 @@
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import type {FC} from 'react';
 import {FlatList} from 'react-native';
+import {Button} from '../../components/controls/Button';
 import {listMarks} from '../../components/drawing/markup/listMarks';
 import {Divider} from '../../components/layout/Divider';
 import {EmptyState} from '../../components/layout/EmptyState';
@@ -13,7 +14,19 @@ interface MarkListSheetProps {
 }
 
 export const MarkListSheet: FC<MarkListSheetProps> = ({editor}) => (
-  <SheetBody title="Marks" isScrollable={false}>
+  <SheetBody
+    title="Marks"
+    isScrollable={false}
+    footer={
+      editor.isReadOnly ? undefined : (
+        <Button
+          label="Replace photo"
+          variant="tonal"
+          size="medium"
+          onPress={() => editor.openSheet({kind: 'replacePhoto'})}
+        />
+      )
+    }>
     <FlatList
       data={listMarks(editor.document.content)}
       keyExtractor={mark => mark.shape.id}

@@ -1,11 +1,9 @@
 import type {FC} from 'react';
-import {MarkedPhoto} from '../../components/drawing/markup/MarkedPhoto';
 import {EditorLoader} from '../../components/editor/EditorLoader';
 import {EditorScreen} from '../../components/editor/EditorScreen';
 import {EditorToolbar} from '../../components/editor/EditorToolbar';
 import {BottomBar} from '../../components/layout/BottomBar';
 import type {EditorSession} from '../../core/editor.thunks';
-import type {Size} from '../../domain/geometry/point';
 import {EMPTY_MARKUP_CONTENT, type MarkupContent} from '../../domain/markup/markupContent';
 import {getMarkupPhoto} from '../../domain/markup/markupPhoto';
 import type {RootScreenProps, ROUTES} from '../../navigation/routes';
@@ -23,23 +21,8 @@ const MarkupEditor: FC<MarkupEditorProps> = ({session}) => {
   const editor = useMarkupEditor(session);
   const photo = getMarkupPhoto(editor.document);
 
-  // The photo covers the thumbnail, which crops it about its center.
-  const renderThumbnail = ({width, height}: Size) =>
-    photo && (
-      <MarkedPhoto
-        photo={photo}
-        content={editor.document.content}
-        lengthUnit={editor.lengthUnit}
-        scale={Math.max(width / photo.size.width, height / photo.size.height)}
-      />
-    );
-
   return (
-    <EditorScreen
-      editor={editor}
-      isDark
-      renderThumbnail={renderThumbnail}
-      ownSheet={<MarkupSheet editor={editor} />}>
+    <EditorScreen editor={editor} isDark ownSheet={<MarkupSheet editor={editor} />}>
       <EditorToolbar editor={editor} backdrop="dark" />
       {photo ? (
         <>

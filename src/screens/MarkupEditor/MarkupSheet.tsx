@@ -3,6 +3,7 @@ import {listMarks} from '../../components/drawing/markup/listMarks';
 import {MarkEditSheet} from './MarkEditSheet';
 import {MarkListSheet} from './MarkListSheet';
 import {NoteSheet} from './NoteSheet';
+import {ReplacePhotoSheet} from './ReplacePhotoSheet';
 import type {MarkupEditorState} from './useMarkupEditor';
 
 interface MarkupSheetProps {
@@ -13,6 +14,9 @@ export const MarkupSheet: FC<MarkupSheetProps> = ({editor}) => {
   const {sheet} = editor;
   if (sheet?.kind === 'marks') {
     return <MarkListSheet editor={editor} />;
+  }
+  if (sheet?.kind === 'replacePhoto') {
+    return <ReplacePhotoSheet editor={editor} />;
   }
   if (!sheet || !('shape' in sheet)) {
     return null;

@@ -31,7 +31,7 @@ const LIMIT_MESSAGES: Record<MarkupLimit, string> = {
 };
 
 export type MarkupSheetState =
-  | {kind: 'marks'}
+  | {kind: 'marks' | 'replacePhoto'}
   | {kind: 'markMenu' | 'newNote' | 'note' | 'readingValue' | 'readingLabel'; shape: Shape};
 
 export interface MarkupEditorState extends ItemEditor<MarkupContent, MarkupSheetState> {

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import type {OneFingerHandlers} from '../../components/canvas/useOneFingerGesture';
 import {addPoints, getDistance, type Point} from '../../domain/geometry/point';
 import {applyDrag, MIN_SHAPE_SIZE_PT, type DragResult} from '../../domain/markup/applyDrag';
 import {findShapeAtPoint} from '../../domain/markup/findShapeAtPoint';
@@ -8,7 +9,6 @@ import {convertToStoredPoints} from '../../domain/markup/photoFrame';
 import {getTouchableLayout, isOnPhoto, startDrag, type Drag} from '../../domain/markup/startDrag';
 import {createId} from '../../utils/createId';
 import type {MarkupEditorState} from './useMarkupEditor';
-import type {OneFingerHandlers} from './useOneFingerGesture';
 
 interface MarkupTouch {
   handlers: OneFingerHandlers;

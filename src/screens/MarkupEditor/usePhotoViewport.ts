@@ -2,13 +2,13 @@ import {useMemo} from 'react';
 import {useCanvasZoom, type CanvasZoom} from '../../components/canvas/useCanvasZoom';
 import {scalePoint, subtractPoints, type Size} from '../../domain/geometry/point';
 import {getBounds, getFitScale, type Rectangle} from '../../domain/geometry/rectangle';
+import {expandRectangle, getVertices} from '../../domain/geometry/rectangle';
 import {
   clampToFrame,
   createPhotoFrame,
   zoomPhotoFrame,
   type PhotoFrame,
 } from '../../domain/markup/photoFrame';
-import {expandRectangle, getVertices} from '../../domain/markup/rectangles';
 import {spacing} from '../../theme/metrics';
 
 /** Keeps the photo's edge off the screen's edge, where a phone case obstructs the finger. */

@@ -4,12 +4,12 @@ import {AppText} from '../../components/text/AppText';
 import {LengthText} from '../../components/text/LengthText';
 import {formatLength} from '../../domain/length/formatLength';
 import {isMetricUnit, type LengthUnit} from '../../domain/length/units';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 import {colors} from '../../theme/colors';
 import {textVariants} from '../../theme/fonts';
 import {spacing} from '../../theme/metrics';
 import {RulerTicks} from './RulerTicks';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 /** The width of the longest value, 648' 10 15/16", in multiples of the font size. */
 const MAX_VALUE_WIDTH_EM = 5.9;

@@ -16,7 +16,6 @@ import type {RootScreenProps, ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/metrics';
 import {LiveValue} from './LiveValue';
 import {MeasurementSheet} from './MeasurementSheet';
-import {MeasurementThumbnail} from './MeasurementThumbnail';
 import {ReadingsCard} from './ReadingsCard';
 import {useMeasurementEditor} from './useMeasurementEditor';
 
@@ -29,12 +28,7 @@ const MeasurementEditor: FC<MeasurementEditorProps> = ({session}) => {
   const {laser, lengthUnit} = editor;
 
   return (
-    <EditorScreen
-      editor={editor}
-      renderThumbnail={() => (
-        <MeasurementThumbnail readings={editor.document.content.readings} lengthUnit={lengthUnit} />
-      )}
-      ownSheet={<MeasurementSheet editor={editor} />}>
+    <EditorScreen editor={editor} ownSheet={<MeasurementSheet editor={editor} />}>
       <EditorToolbar editor={editor} backdrop="gradient" />
       <LiveValue valueMm={editor.activeReading?.valueMm ?? 0} lengthUnit={lengthUnit} />
       <ReadingsCard editor={editor} />

@@ -7,7 +7,6 @@ import type {RootScreenProps, ROUTES} from '../../navigation/routes';
 import {PlanCard} from './canvas/PlanCard';
 import {EditorPanel} from './panels/EditorPanel';
 import {RoomFiguresRow} from './RoomFiguresRow';
-import {RoomPlanThumbnail} from './RoomPlanThumbnail';
 import {RoomPlanSheet} from './sheets/RoomPlanSheet';
 import {TemplatePicker} from './TemplatePicker';
 import {useRoomPlanEditor} from './useRoomPlanEditor';
@@ -20,10 +19,7 @@ const RoomPlanEditor: FC<RoomPlanEditorProps> = ({session}) => {
   const editor = useRoomPlanEditor(session);
 
   return (
-    <EditorScreen
-      editor={editor}
-      renderThumbnail={size => <RoomPlanThumbnail room={editor.room} size={size} />}
-      ownSheet={<RoomPlanSheet editor={editor} />}>
+    <EditorScreen editor={editor} ownSheet={<RoomPlanSheet editor={editor} />}>
       <RoomFiguresRow editor={editor} />
       {editor.mode === 'template' ? (
         <TemplatePicker editor={editor} />

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {Touchable} from '../../components/controls/Touchable';
 import {getFittedProjection, projectPoint} from '../../components/drawing/roomPlan/planProjection';
-import {getPolygonPath} from '../../components/drawing/roomPlan/svgPaths';
+import {getPolygonPath} from '../../components/drawing/svgPaths';
 import {AppText} from '../../components/text/AppText';
 import type {Point} from '../../domain/geometry/point';
 import {getBounds} from '../../domain/geometry/rectangle';

@@ -62,7 +62,7 @@ export function useRoomPlanEditor(session: EditorSession<RoomPlanContent>): Room
       showToast('info', `Measure wall ${getWallName(wallIndex)} first, then add the ${kind}.`);
       return;
     }
-    const site = {
+    const wallContext = {
       wallId: content.walls[wallIndex].id,
       wallLengthMm,
       roomOpenings: content.openings,
@@ -70,7 +70,7 @@ export function useRoomPlanEditor(session: EditorSession<RoomPlanContent>): Room
     editor.openSheet({
       kind: 'opening',
       wallIndex,
-      opening: createDefaultOpening(kind, editor.unitSystem, site),
+      opening: createDefaultOpening(kind, editor.unitSystem, wallContext),
     });
   }
 

@@ -53,7 +53,7 @@ export function useSketchEditing({
   editContent,
 }: Pick<ItemEditor<RoomPlanContent>, 'document' | 'isReadOnly' | 'editContent'>): SketchEditing {
   const [requestedMode, setRequestedMode] = useState<EditorMode>('template');
-  const [refusal, setRefusal] = useState<{
+  const [validationError, setValidationError] = useState<{
     content: RoomPlanContent;
     errorCode: SketchErrorCode;
   } | null>(null);
@@ -63,7 +63,7 @@ export function useSketchEditing({
 
   const setMode = (mode: EditorMode) => {
     setRequestedMode(mode);
-    setRefusal(null);
+    setValidationError(null);
   };
 
   const selectVertex = (index: number | null) =>
@@ -72,12 +72,12 @@ export function useSketchEditing({
   return {
     mode: resolveMode(requestedMode, content, isReadOnly),
     setMode,
-    sketchErrorCode: refusal?.content === content ? refusal.errorCode : null,
+    sketchErrorCode: validationError?.content === content ? validationError.errorCode : null,
     applySketchEdit: result => {
       if ('errorCode' in result) {
-        setRefusal({content, errorCode: result.errorCode});
+        setValidationError({content, errorCode: result.errorCode});
       } else {
-        setRefusal(null);
+        setValidationError(null);
         editContent(() => result.content);
         reportClearedLengths(content, result.content);
       }

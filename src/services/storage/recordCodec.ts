@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {LIMITS} from '../../domain/limits';
-import {RECORD_SCHEMAS, type RecordKind, type RecordValues} from './schemas/recordSchemas';
 import {countUtf8Bytes} from '../../utils/countUtf8Bytes';
+import {RECORD_SCHEMAS, type RecordKind, type RecordValues} from './schemas/recordSchemas';
 
 export const SCHEMA_VERSION = 1;
 

@@ -2,8 +2,8 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Rectangle} from '../../../domain/geometry/rectangle';
+import {expandRectangle} from '../../../domain/geometry/rectangle';
 import type {MarkupLayout} from '../../../domain/markup/layOutMarkup';
-import {expandRectangle} from '../../../domain/markup/rectangles';
 import {LabelPlate} from './LabelPlate';
 import {ShapeStroke} from './ShapeStroke';
 

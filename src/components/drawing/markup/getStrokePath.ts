@@ -1,17 +1,14 @@
 import {getDistance, interpolatePoint, type Point} from '../../../domain/geometry/point';
 import {getBounds, type Rectangle} from '../../../domain/geometry/rectangle';
+import {getVertices} from '../../../domain/geometry/rectangle';
 import {MARK_METRICS} from '../../../domain/markup/markMetrics';
 import type {Shape} from '../../../domain/markup/markupContent';
 import {convertToFramePoints, type PhotoFrame} from '../../../domain/markup/photoFrame';
-import {getVertices} from '../../../domain/markup/rectangles';
+import {formatPoint} from '../svgPaths';
 
 const ARROW_HALF_ANGLE = Math.PI / 6;
 /** In mark units. It smooths a curve and keeps a deliberate corner. */
 const MAX_SMOOTHING_RADIUS = 14;
-
-function formatPoint({x, y}: Point): string {
-  return `${x.toFixed(2)} ${y.toFixed(2)}`;
-}
 
 function getArrowheadPath(tip: Point, tail: Point, maxLength: number): string {
   const length = Math.min(maxLength, getDistance(tip, tail) / 3);

@@ -3,8 +3,8 @@ import {Path} from 'react-native-svg';
 import type {Point} from '../../../domain/geometry/point';
 import {getDirection, translatePoint} from '../../../domain/geometry/segment';
 import {colors} from '../../../theme/colors';
+import {getPolylinePath, getSegmentPath} from '../svgPaths';
 import type {WallLabel} from './planLabel';
-import {getPolylinePath, getSegmentPath} from './svgPaths';
 
 const TICK_HALF_LENGTH = 5;
 

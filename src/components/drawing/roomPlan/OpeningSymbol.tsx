@@ -4,9 +4,9 @@ import {getDistance} from '../../../domain/geometry/point';
 import {getSignedArea} from '../../../domain/geometry/polygon';
 import {translateSegment} from '../../../domain/geometry/segment';
 import {colors} from '../../../theme/colors';
+import {formatPoint, getPolygonPath, getPolylinePath, getSegmentPath} from '../svgPaths';
 import {getWallBody, type DoorLeaf, type OpeningGeometry, type WallFace} from './planGeometry';
 import {WALL_THICKNESS} from './planMetrics';
-import {formatPoint, getPolygonPath, getPolylinePath, getSegmentPath} from './svgPaths';
 
 function getSwingPath({hinge, closedTip, openTip}: DoorLeaf): string {
   const radius = getDistance(hinge, openTip).toFixed(2);

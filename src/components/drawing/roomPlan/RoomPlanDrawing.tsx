@@ -4,13 +4,13 @@ import Svg, {Path} from 'react-native-svg';
 import type {Size} from '../../../domain/geometry/point';
 import type {AnalyzedRoom} from '../../../domain/roomPlan/analyzeRoom';
 import {colors} from '../../../theme/colors';
+import {getCapsulePath, getDiscsPath, getPolygonPath, getPolylinePath} from '../svgPaths';
 import {DimensionLines} from './DimensionLines';
 import {LabelText} from './LabelText';
 import {OpeningSymbol} from './OpeningSymbol';
 import type {PlanGeometry} from './planGeometry';
 import type {PlanLabel, WallLabel} from './planLabel';
 import {WALL_THICKNESS} from './planMetrics';
-import {getCapsulePath, getDiscsPath, getPolygonPath, getPolylinePath} from './svgPaths';
 import {WallHighlight} from './WallHighlight';
 
 const START_MARKER_RADIUS = 9;

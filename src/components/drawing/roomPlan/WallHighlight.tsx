@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {Path} from 'react-native-svg';
+import {getSegmentPath} from '../svgPaths';
 import {getWallBody, type WallFace} from './planGeometry';
 import {WALL_THICKNESS} from './planMetrics';
-import {getSegmentPath} from './svgPaths';
 
 interface WallHighlightProps {
   wall: WallFace;

@@ -7,8 +7,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/metrics';
-import {SheetContext} from '../../sheets/SheetContext';
 import {Touchable} from '../../controls/Touchable';
+import {SheetContext} from '../../sheets/SheetContext';
 
 const ENTRANCE_OFFSET_PT = 80;
 const CLOSE_DISTANCE_PT = 100;

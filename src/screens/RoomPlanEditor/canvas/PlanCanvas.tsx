@@ -3,13 +3,14 @@ import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type {CanvasZoom} from '../../../components/canvas/useCanvasZoom';
+import {useOneFingerGesture} from '../../../components/canvas/useOneFingerGesture';
 import {RoomPlanDrawing} from '../../../components/drawing/roomPlan/RoomPlanDrawing';
 import type {Point, Size} from '../../../domain/geometry/point';
 import {colors} from '../../../theme/colors';
 import type {RoomPlanEditorState} from '../useRoomPlanEditor';
 import {GridBackground} from './GridBackground';
+import {handlePlanTap} from './handlePlanTap';
 import {SketchOverlay} from './SketchOverlay';
-import {usePlanTap} from './usePlanTap';
 import {usePlanView} from './usePlanView';
 import {useVertexDrag} from './useVertexDrag';
 import {VertexOverlay} from './VertexOverlay';
@@ -37,11 +38,14 @@ export const PlanCanvas: FC<PlanCanvasProps> = ({editor, size, zoom}) => {
   const {room, mode} = editor;
   const view = usePlanView(editor, size, zoom);
   const {origin, geometry} = view;
-  const tapGesture = usePlanTap(editor, view);
-  const {gesture: dragGesture, drag} = useVertexDrag(editor, view);
+  const {dragHandlers, drag} = useVertexDrag(editor, view);
+  const editGesture = useOneFingerGesture(
+    {...dragHandlers, onTap: point => handlePlanTap(editor, view, point)},
+    {isTapEnabled: !editor.isReadOnly, isDragEnabled: mode === 'vertices'},
+  );
   const gesture = useMemo(
-    () => Gesture.Race(Gesture.Simultaneous(zoom.gesture, dragGesture), tapGesture),
-    [zoom.gesture, dragGesture, tapGesture],
+    () => Gesture.Simultaneous(zoom.gesture, editGesture),
+    [zoom.gesture, editGesture],
   );
 
   return (

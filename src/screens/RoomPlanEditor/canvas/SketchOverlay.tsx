@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {getDiscsPath} from '../../../components/drawing/roomPlan/svgPaths';
+import {getDiscsPath} from '../../../components/drawing/svgPaths';
 import type {Point, Size} from '../../../domain/geometry/point';
 import {MIN_VERTEX_COUNT} from '../../../domain/roomPlan/sketchEdits';
 import {colors} from '../../../theme/colors';

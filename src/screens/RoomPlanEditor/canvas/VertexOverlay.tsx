@@ -2,11 +2,7 @@ import {memo, type FC} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {PlanGeometry} from '../../../components/drawing/roomPlan/planGeometry';
-import {
-  formatPoint,
-  getDiscsPath,
-  getPolylinePath,
-} from '../../../components/drawing/roomPlan/svgPaths';
+import {formatPoint, getDiscsPath, getPolylinePath} from '../../../components/drawing/svgPaths';
 import type {Point, Size} from '../../../domain/geometry/point';
 import {colors} from '../../../theme/colors';
 import {GuideLines} from './GuideLines';

@@ -1,11 +1,10 @@
-import {useMemo, useRef, useState} from 'react';
-import {Gesture, type PanGesture} from 'react-native-gesture-handler';
+import {useRef, useState} from 'react';
+import type {OneFingerHandlers} from '../../../components/canvas/useOneFingerGesture';
 import {unprojectPoint} from '../../../components/drawing/roomPlan/planProjection';
 import {addPoints, getDistance, subtractPoints, type Point} from '../../../domain/geometry/point';
 import {wrapIndex} from '../../../domain/geometry/polygon';
 import {applyAlignment, findAlignment, type Alignment} from '../../../domain/roomPlan/alignPoint';
 import {insertVertex, moveVertex} from '../../../domain/roomPlan/vertexEdits';
-import {useLatestCallback} from '../../../hooks/useLatestCallback';
 import type {RoomPlanEditorState} from '../useRoomPlanEditor';
 import {findHandle, type Handle} from './hitTesting';
 import type {PlanView} from './usePlanView';
@@ -29,7 +28,7 @@ interface DragStart {
 
 function getVertexDrag(
   {handle, touchOffset}: DragStart,
-  viewportPoint: Point,
+  touchPath: readonly Point[],
   view: PlanView,
 ): VertexDrag {
   const {vertices} = view.geometry;
@@ -38,7 +37,7 @@ function getVertexDrag(
     getVertex(handle.kind === 'vertex' ? -1 : 0),
     getVertex(1),
   ];
-  const point = addPoints(view.convertToPlanPoint(viewportPoint), touchOffset);
+  const point = addPoints(view.convertToPlanPoint(touchPath[touchPath.length - 1]), touchOffset);
   const alignment = findAlignment(point, adjacentVertices, GUIDE_TOLERANCE);
   return {position: applyAlignment(point, alignment), adjacentVertices, alignment};
 }
@@ -47,51 +46,38 @@ function getVertexDrag(
 export function useVertexDrag(
   editor: RoomPlanEditorState,
   view: PlanView,
-): {gesture: PanGesture; drag: VertexDrag | null} {
+): {dragHandlers: Omit<OneFingerHandlers, 'onTap'>; drag: VertexDrag | null} {
   const dragStartRef = useRef<DragStart | null>(null);
   const [drag, setDrag] = useState<VertexDrag | null>(null);
 
-  const beginDrag = useLatestCallback((viewportPoint: Point) => {
+  function handleDragStart(viewportPoint: Point): void {
     const point = view.convertToPlanPoint(viewportPoint);
     const handle = findHandle(point, view.geometry);
     dragStartRef.current = handle && {handle, touchOffset: subtractPoints(handle.position, point)};
-  });
+  }
 
-  const updateDrag = useLatestCallback((event: Point & {numberOfPointers: number}) => {
-    // A second finger turns the drag into a pinch or a pan.
-    if (event.numberOfPointers > 1) {
-      dragStartRef.current = null;
-    }
-    setDrag(dragStartRef.current && getVertexDrag(dragStartRef.current, event, view));
-  });
-
-  const endDrag = useLatestCallback((viewportPoint: Point, isCompleted: boolean) => {
-    setDrag(null);
-    if (!isCompleted || !dragStartRef.current) {
+  function handleDragRelease(touchPath: readonly Point[]): void {
+    if (!dragStartRef.current) {
       return;
     }
     const {handle} = dragStartRef.current;
-    const {position} = getVertexDrag(dragStartRef.current, viewportPoint, view);
+    const {position} = getVertexDrag(dragStartRef.current, touchPath, view);
     if (getDistance(position, handle.position) >= MIN_DRAG_DISTANCE) {
       const editVertex = handle.kind === 'vertex' ? moveVertex : insertVertex;
       editor.applySketchEdit(
         editVertex(editor.room.content, handle.index, unprojectPoint(position, view.projection)),
       );
     }
-  });
+  }
 
-  const isEnabled = editor.mode === 'vertices';
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('vertex-drag')
-        .enabled(isEnabled)
-        .maxPointers(1)
-        .runOnJS(true)
-        .onBegin(beginDrag)
-        .onUpdate(updateDrag)
-        .onEnd(endDrag),
-    [isEnabled, beginDrag, updateDrag, endDrag],
-  );
-  return {gesture, drag};
+  return {
+    drag,
+    dragHandlers: {
+      onDragStart: handleDragStart,
+      onDragUpdate: touchPath =>
+        setDrag(dragStartRef.current && getVertexDrag(dragStartRef.current, touchPath, view)),
+      onDragRelease: handleDragRelease,
+      onDragFinalize: () => setDrag(null),
+    },
+  };
 }

@@ -14,9 +14,9 @@ import {useLaserReading} from '../../../hooks/useLaserReading';
 import type {RoomPlanEditorState} from '../useRoomPlanEditor';
 import {DoorSwingControls} from './DoorSwingControls';
 import {OpeningLengthRow} from './OpeningLengthRow';
-import {LENGTH_FIELDS, type LengthField, type OpeningForm} from './useOpeningForm';
+import {LENGTH_FIELDS, type LengthFieldName, type OpeningForm} from './useOpeningForm';
 
-export const FIELD_LABELS: Record<LengthField, string> = {
+export const FIELD_LABELS: Record<LengthFieldName, string> = {
   offset: 'Offset',
   width: 'Width',
   height: 'Height',
@@ -25,7 +25,7 @@ export const FIELD_LABELS: Record<LengthField, string> = {
 interface OpeningFormSheetProps {
   editor: RoomPlanEditorState;
   form: OpeningForm;
-  onKeypadRequest: (field: LengthField) => void;
+  onKeypadRequest: (field: LengthFieldName) => void;
   /** Shown above the fields. */
   children: ReactNode;
 }
@@ -46,7 +46,7 @@ export const OpeningFormSheet: FC<OpeningFormSheetProps> = ({
     onLength: length => targetField && form.setLength(targetField, length),
   });
 
-  const handleFieldPress = (field: LengthField) => {
+  const handleFieldPress = (field: LengthFieldName) => {
     if (laser.lastReading && !targetField) {
       form.setLength(field, laser.lastReading);
       laser.dismissLastReading();

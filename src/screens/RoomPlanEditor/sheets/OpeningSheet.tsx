@@ -10,7 +10,7 @@ import {upsertOpening} from '../../../domain/roomPlan/openings';
 import type {Opening} from '../../../domain/roomPlan/roomPlanContent';
 import type {RoomPlanEditorState} from '../useRoomPlanEditor';
 import {FIELD_LABELS, OpeningFormSheet} from './OpeningFormSheet';
-import {useOpeningForm, type LengthField} from './useOpeningForm';
+import {useOpeningForm, type LengthFieldName} from './useOpeningForm';
 import {WallLocator} from './WallLocator';
 
 interface OpeningSheetProps {
@@ -24,7 +24,7 @@ interface OpeningSheetProps {
 export const OpeningSheet: FC<OpeningSheetProps> = ({editor, wallIndex, opening}) => {
   const {room, lengthUnit} = editor;
   const form = useOpeningForm(editor, opening);
-  const [keypadField, setKeypadField] = useState<LengthField | null>(null);
+  const [keypadField, setKeypadField] = useState<LengthFieldName | null>(null);
   const previewRoom = useMemo(
     () => analyzeRoom(upsertOpening(room.content, form.opening)),
     [room.content, form.opening],

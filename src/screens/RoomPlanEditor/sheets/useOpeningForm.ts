@@ -11,7 +11,7 @@ import type {RoomPlanEditorState} from '../useRoomPlanEditor';
 
 /** In the order in which they are measured: from the vertex to the near jamb, across, then up. */
 export const LENGTH_FIELDS = ['offset', 'width', 'height'] as const;
-export type LengthField = (typeof LENGTH_FIELDS)[number];
+export type LengthFieldName = (typeof LENGTH_FIELDS)[number];
 
 interface OpeningValues {
   offset: StoredLength;
@@ -28,8 +28,8 @@ export interface OpeningForm {
   isDirty: boolean;
   error: string | undefined;
   /** The fields that are empty or hold a default, which a laser reading fills without a tap. */
-  unsetFields: LengthField[];
-  setLength: (field: LengthField, length: StoredLength | undefined) => void;
+  unsetFields: LengthFieldName[];
+  setLength: (field: LengthFieldName, length: StoredLength | undefined) => void;
   setSwing: (swing: DoorSwing) => void;
   submitForm: () => void;
 }

@@ -18,12 +18,12 @@ const SIZE = {width: 168, height: 168};
 const PLAN_MARGIN_PT = 26;
 const SHOWN_READING_COUNT = 3;
 
-interface ItemThumbnailProps {
+interface ThumbnailDrawingProps {
   document: ItemDocument;
   lengthUnit: LengthUnit;
 }
 
-const ThumbnailContent: FC<ItemThumbnailProps> = ({document, lengthUnit}) => {
+const ThumbnailContent: FC<ThumbnailDrawingProps> = ({document, lengthUnit}) => {
   const {content} = document;
 
   if (content.type === 'measurement' && content.readings.length > 0) {
@@ -60,7 +60,7 @@ const ThumbnailContent: FC<ItemThumbnailProps> = ({document, lengthUnit}) => {
 };
 
 /** The square view that is captured as an item's thumbnail. */
-export const ItemThumbnail: FC<ItemThumbnailProps> = props => (
+export const ThumbnailDrawing: FC<ThumbnailDrawingProps> = props => (
   <View style={styles.frame}>
     <ThumbnailContent {...props} />
   </View>

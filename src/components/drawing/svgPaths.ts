@@ -1,6 +1,6 @@
-import type {Capsule} from '../../../domain/geometry/capsule';
-import type {Point} from '../../../domain/geometry/point';
-import {translatePoint, type Segment} from '../../../domain/geometry/segment';
+import type {Capsule} from '../../domain/geometry/capsule';
+import type {Point} from '../../domain/geometry/point';
+import {translatePoint, type Segment} from '../../domain/geometry/segment';
 
 export function formatPoint({x, y}: Point): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;

@@ -4,6 +4,7 @@ import type {Point} from '../../domain/geometry/point';
 import {useLatestCallback} from '../../hooks/useLatestCallback';
 
 const DRAG_THRESHOLD_PT = 6;
+const MAX_TAP_DISTANCE_PT = 10;
 
 /** Points are in the coordinates of the view that has the gesture. A path starts at touch-down. */
 export interface OneFingerHandlers {
@@ -18,7 +19,7 @@ export interface OneFingerHandlers {
 /** Recognises taps and drags. A touch that ever has two fingers is neither. */
 export function useOneFingerGesture(
   handlers: OneFingerHandlers,
-  isEnabled: boolean,
+  {isTapEnabled, isDragEnabled}: {isTapEnabled: boolean; isDragEnabled: boolean},
 ): ComposedGesture {
   const getHandlers = useLatestCallback(() => handlers);
   const touchPathRef = useRef<Point[]>([]);
@@ -27,8 +28,8 @@ export function useOneFingerGesture(
   return useMemo(() => {
     // maxPointers(1) is not enough: on iOS it ignores the second finger and continues the drag.
     const drag = Gesture.Pan()
-      .withTestId('markup-drag')
-      .enabled(isEnabled)
+      .withTestId('canvas-drag')
+      .enabled(isDragEnabled)
       .runOnJS(true)
       .minDistance(DRAG_THRESHOLD_PT)
       .onTouchesDown(({numberOfTouches}) => {
@@ -59,9 +60,13 @@ export function useOneFingerGesture(
       });
 
     const tap = Gesture.Tap()
-      .withTestId('markup-tap')
-      .enabled(isEnabled)
+      .withTestId('canvas-tap')
+      .enabled(isTapEnabled)
+      .maxDistance(MAX_TAP_DISTANCE_PT)
       .runOnJS(true)
+      .onTouchesDown(({numberOfTouches}) => {
+        isMultiTouchRef.current = numberOfTouches > 1;
+      })
       .onEnd(({x, y}, isRecognized) => {
         if (isRecognized && !isMultiTouchRef.current) {
           getHandlers().onTap({x, y});
@@ -69,5 +74,5 @@ export function useOneFingerGesture(
       });
 
     return Gesture.Race(drag, tap);
-  }, [getHandlers, isEnabled]);
+  }, [getHandlers, isTapEnabled, isDragEnabled]);
 }

@@ -1,17 +1,13 @@
-import {useMemo} from 'react';
-import {Gesture, type TapGesture} from 'react-native-gesture-handler';
 import {unprojectPoint} from '../../../components/drawing/roomPlan/planProjection';
 import {getDistance, type Point} from '../../../domain/geometry/point';
 import {applyAlignment, findAlignment, snapToGrid} from '../../../domain/roomPlan/alignPoint';
 import {appendVertex, closeSketch} from '../../../domain/roomPlan/sketchEdits';
 import {insertVertex} from '../../../domain/roomPlan/vertexEdits';
-import {useLatestCallback} from '../../../hooks/useLatestCallback';
 import type {RoomPlanEditorState} from '../useRoomPlanEditor';
 import {getGridSpacing} from './GridBackground';
 import {findHandle, findTapTarget, TOUCH_RADIUS} from './hitTesting';
 import type {PlanView} from './usePlanView';
 
-const MAX_TAP_DISTANCE = 10;
 const GUIDE_TOLERANCE = 15;
 
 function extendSketch(
@@ -61,27 +57,18 @@ function selectTarget(
   }
 }
 
-export function usePlanTap(editor: RoomPlanEditorState, view: PlanView): TapGesture {
-  const handleTap = useLatestCallback((viewportPoint: Point) => {
-    const point = view.convertToPlanPoint(viewportPoint);
-    switch (editor.mode) {
-      case 'freehand':
-        return extendSketch(editor, view, point);
-      case 'vertices':
-        return pressHandle(editor, view, point);
-      case 'walls':
-        return selectTarget(editor, view, point);
-    }
-  });
-
-  return useMemo(
-    () =>
-      Gesture.Tap()
-        .withTestId('plan-tap')
-        .enabled(!editor.isReadOnly)
-        .maxDistance(MAX_TAP_DISTANCE)
-        .runOnJS(true)
-        .onStart(handleTap),
-    [editor.isReadOnly, handleTap],
-  );
+export function handlePlanTap(
+  editor: RoomPlanEditorState,
+  view: PlanView,
+  viewportPoint: Point,
+): void {
+  const point = view.convertToPlanPoint(viewportPoint);
+  switch (editor.mode) {
+    case 'freehand':
+      return extendSketch(editor, view, point);
+    case 'vertices':
+      return pressHandle(editor, view, point);
+    case 'walls':
+      return selectTarget(editor, view, point);
+  }
 }

@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {setTimeout as waitForDelay} from 'node:timers/promises';
 import {expect, test as baseTest} from '@playwright/test';
 import {DOUBLE_TAP_INTERVAL_MS} from '../../src/components/controls/doubleTapGuard';
 
@@ -35,7 +36,7 @@ export async function restartApp(page) {
 export async function tapControl(page, role, name) {
   await page.getByRole(role, {name, exact: true}).last().tap();
   // A sooner tap at the same point would count as half of a double tap.
-  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await waitForDelay(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export function tapButton(page, name) {

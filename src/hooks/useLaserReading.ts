@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {selectIsLaserConnected} from '../core/devices.slice';
 import type {LaserReading} from '../domain/device';
 import type {MeasuredLength} from '../domain/length/measuredLength';
@@ -7,6 +7,7 @@ import {useAppSelector} from './useAppStore';
 import {useOpenDevices} from './useOpenDevices';
 import {useSerialHandler} from './useSerialHandler';
 import {useServices} from './useServices';
+import {useLatestCallback} from './useLatestCallback';
 
 interface LaserReadingOptions {
   /** Readings are received only while this is true and the screen is focused. */
@@ -41,12 +42,12 @@ export function useLaserReading({
   const [isWaiting, setIsWaiting] = useState(false);
   const [lastReading, setLastReading] = useState<MeasuredLength | null>(null);
 
-  const recordLength = (length: MeasuredLength) => {
+  const recordLength = useLatestCallback((length: MeasuredLength) => {
     setIsWaiting(false);
     setLastReading(null);
     haptics.playTick();
     onLength(length);
-  };
+  });
 
   const handleReading = useSerialHandler(({deviceId, valueMm, isConfirmed}: LaserReading) => {
     const length: MeasuredLength = {valueMm, source: 'laser', deviceId, entryUnitSystem: null};
@@ -63,12 +64,19 @@ export function useLaserReading({
     }
   }, [isEnabled, isFocused, deviceGateway, handleReading]);
 
-  return {
-    isWaiting,
-    lastReading,
-    requestReading: () => (isLaserConnected ? setIsWaiting(true) : openDevices()),
-    cancelRequest: () => setIsWaiting(false),
-    acceptLastReading: () => lastReading && recordLength(lastReading),
-    dismissLastReading: () => setLastReading(null),
-  };
+  const requestReading = useLatestCallback(() =>
+    isLaserConnected ? setIsWaiting(true) : openDevices(),
+  );
+
+  return useMemo(
+    () => ({
+      isWaiting,
+      lastReading,
+      requestReading,
+      cancelRequest: () => setIsWaiting(false),
+      acceptLastReading: () => lastReading && recordLength(lastReading),
+      dismissLastReading: () => setLastReading(null),
+    }),
+    [isWaiting, lastReading, requestReading, recordLength],
+  );
 }

@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {FC} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../theme/colors';
 import {radii, shadows, sizes} from '../../theme/metrics';
@@ -16,22 +16,17 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export const IconButton: FC<IconButtonProps> = ({
-  icon: Icon,
-  label,
-  onPress,
-  color = colors.text,
-  isRaised,
-  isDisabled,
-}) => {
-  const button = (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
-      <Icon size={isRaised ? sizes.smallIcon : sizes.icon} color={color} />
-    </Touchable>
-  );
-  // The disc is a separate view, because on Android a canvas gesture passes through a disabled one.
-  return isRaised ? <View style={styles.disc}>{button}</View> : button;
-};
+export const IconButton = memo<IconButtonProps>(
+  ({icon: Icon, label, onPress, color = colors.text, isRaised, isDisabled}) => {
+    const button = (
+      <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
+        <Icon size={isRaised ? sizes.smallIcon : sizes.icon} color={color} />
+      </Touchable>
+    );
+    // The disc is a separate view, because on Android a canvas gesture passes through a disabled one.
+    return isRaised ? <View style={styles.disc}>{button}</View> : button;
+  },
+);
 
 const styles = StyleSheet.create({
   button: {

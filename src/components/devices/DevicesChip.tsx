@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {memo} from 'react';
 import {selectBluetoothAvailability, selectDevices} from '../../core/devices.slice';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {summarizeDevices} from './connectionSummary';
@@ -12,8 +12,8 @@ interface DevicesChipProps {
 }
 
 /** Shows the connection state of all devices, and opens Devices. */
-export const DevicesChip: FC<DevicesChipProps> = props => {
+export const DevicesChip = memo<DevicesChipProps>(props => {
   const devices = useAppSelector(selectDevices);
   const availability = useAppSelector(selectBluetoothAvailability);
   return <StatusChip summary={summarizeDevices(devices, availability)} {...props} />;
-};
+});

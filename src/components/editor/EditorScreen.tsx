@@ -1,27 +1,22 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {selectProject} from '../../core/library.slice';
 import {ADD_ONS_BY_ITEM_TYPE} from '../../domain/addOns';
 import type {ItemContent} from '../../domain/item';
 import type {ItemEditor, SheetState} from '../../hooks/editor/useItemEditor';
 import {useLaserStandby} from '../../hooks/editor/useLaserStandby';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useAppStore';
 import {ROUTES} from '../../navigation/routes';
-import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 import {showToast} from '../../utils/toasts';
 import {useOffscreenCapture} from '../capture/useOffscreenCapture';
-import {Button} from '../controls/Button';
-import {IconButton} from '../controls/IconButton';
 import {ThumbnailDrawing} from '../drawing/ThumbnailDrawing';
 import {Banner} from '../layout/Banner';
 import {Screen} from '../layout/Screen';
-import {ScreenHeader} from '../layout/ScreenHeader';
 import {SheetHost} from '../sheets/SheetHost';
 import {SharedEditorSheet} from './SharedEditorSheet';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
+import {EditorHeader} from './EditorHeader';
 
 const THUMBNAIL_TIMEOUT_MS = 3000;
 
@@ -43,7 +38,6 @@ export const EditorScreen = <Content extends ItemContent, OwnSheet extends Sheet
   const {document, unitSystem, projectId, isReadOnly, isDirty} = editor;
   const isEmpty = editor.isNew && !isDirty;
   const navigation = useAppNavigation();
-  const projectName = useAppSelector(state => selectProject(state, projectId)?.name);
   const {captureElement, captureHost} = useOffscreenCapture();
   useLaserStandby();
 
@@ -56,7 +50,7 @@ export const EditorScreen = <Content extends ItemContent, OwnSheet extends Sheet
       ),
     );
 
-  const handleSavePress = () => {
+  const handleSavePress = useLatestCallback(() => {
     if (isEmpty) {
       showToast('info', 'There’s nothing to save yet.');
     } else if (projectId === null) {
@@ -64,33 +58,28 @@ export const EditorScreen = <Content extends ItemContent, OwnSheet extends Sheet
     } else {
       saveToProject(projectId);
     }
-  };
+  });
 
-  const handleExportPress = () => {
+  const handleExportPress = useLatestCallback(() => {
     if (isEmpty) {
       showToast('info', 'There’s nothing to export yet.');
     } else {
       navigation.navigate(ROUTES.export, {document, unitSystem, projectId});
     }
-  };
+  });
+
+  const handleRenamePress = useLatestCallback(() => editor.openSheet({kind: 'rename'}));
 
   return (
     <Screen isDark={isDark}>
-      <ScreenHeader
+      <EditorHeader
         title={document.title}
-        subtitle={projectName ?? 'Not saved yet'}
-        onBackPress={() => navigation.goBack()}
-        onRenamePress={isReadOnly ? undefined : () => editor.openSheet({kind: 'rename'})}>
-        <IconButton
-          icon={Share}
-          label="Export"
-          color={colors.textOnDark}
-          onPress={handleExportPress}
-        />
-        {(!isReadOnly || isDirty) && (
-          <Button label="Save" size="medium" isBusy={editor.isSaving} onPress={handleSavePress} />
-        )}
-      </ScreenHeader>
+        projectId={projectId}
+        isSaving={editor.isSaving}
+        onRenamePress={isReadOnly ? undefined : handleRenamePress}
+        onExportPress={handleExportPress}
+        onSavePress={isReadOnly && !isDirty ? undefined : handleSavePress}
+      />
       {isReadOnly && (
         <Banner
           tone="warning"

@@ -24,7 +24,8 @@ interface MeasurementSheetProps {
 export const MeasurementSheet: FC<MeasurementSheetProps> = ({editor}) => {
   const {sheet, lengthUnit, openSheet, closeSheet} = editor;
   const {readings} = editor.document.content;
-  const getTitle = (reading: Reading) => `Reading ${readings.indexOf(reading) + 1}`;
+  const getTitle = (reading: Reading) =>
+    `Reading ${readings.findIndex(({id}) => id === reading.id) + 1}`;
 
   const commitEdit = (getNextContent: (content: MeasurementContent) => MeasurementContent) => {
     editor.editContent(getNextContent);

@@ -1,5 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
-import type {FC} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/layout/Card';
@@ -9,7 +9,7 @@ import {AppText} from '../../components/text/AppText';
 import {LengthText} from '../../components/text/LengthText';
 import {formatLength} from '../../domain/length/formatLength';
 import {sumLengthsMm} from '../../domain/length/measuredLength';
-import {updateReading} from '../../domain/measurement/measurementContent';
+import {updateReading, type Reading} from '../../domain/measurement/measurementContent';
 import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 import {colors} from '../../theme/colors';
@@ -21,20 +21,24 @@ import type {MeasurementEditorState} from './useMeasurementEditor';
 
 const EMPTY_MESSAGE = 'Shoot with your laser or type a length.';
 
-interface ReadingsCardProps {
-  editor: MeasurementEditorState;
+interface ReadingsCardProps extends Pick<
+  MeasurementEditorState,
+  'activeReading' | 'lengthUnit' | 'isReadOnly' | 'editContent' | 'openSheet'
+> {
+  readings: Reading[];
+  photoPath: string | null;
 }
 
-export const ReadingsCard: FC<ReadingsCardProps> = ({editor}) => {
-  const {document, activeReading, lengthUnit, isReadOnly} = editor;
-  const {readings} = document.content;
+export const ReadingsCard = memo<ReadingsCardProps>(props => {
+  const {readings, activeReading, photoPath, lengthUnit, isReadOnly, editContent, openSheet} =
+    props;
   const insets = useSafeAreaInsets();
   const {isShort} = useScreenSizeClass();
 
-  const openPhotoSheet = useLatestCallback(() => editor.openSheet({kind: 'photo'}));
+  const openPhotoSheet = useLatestCallback(() => openSheet({kind: 'photo'}));
   const labelActiveReading = useLatestCallback((label: string) => {
     if (activeReading) {
-      editor.editContent(content => updateReading(content, activeReading.id, {label}));
+      editContent(content => updateReading(content, activeReading.id, {label}));
     }
   });
 
@@ -51,8 +55,8 @@ export const ReadingsCard: FC<ReadingsCardProps> = ({editor}) => {
       <Card style={styles.card}>
         <View style={styles.header}>
           <SectionHeader title="Readings">
-            {(!isReadOnly || document.photoPath !== null) && (
-              <PhotoButton photoPath={document.photoPath} onPress={openPhotoSheet} />
+            {(!isReadOnly || photoPath !== null) && (
+              <PhotoButton photoPath={photoPath} onPress={openPhotoSheet} />
             )}
           </SectionHeader>
           {readings.length === 0 && emptyState}
@@ -64,7 +68,7 @@ export const ReadingsCard: FC<ReadingsCardProps> = ({editor}) => {
               activeReadingId={activeReading.id}
               lengthUnit={lengthUnit}
               isReadOnly={isReadOnly}
-              onOpenSheet={editor.openSheet}
+              onOpenSheet={openSheet}
             />
             {!isReadOnly && !isShort && (
               <View style={styles.presets}>
@@ -82,7 +86,7 @@ export const ReadingsCard: FC<ReadingsCardProps> = ({editor}) => {
       </Card>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   area: {flex: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md},

@@ -36,16 +36,17 @@ export function useMeasurementEditor(
   const editor = useItemEditor<MeasurementContent, MeasurementSheetState>(session);
   const {readings} = editor.document.content;
   const [isBackToBack, setIsBackToBack] = useState(true);
-  // The target of the latest "Take from device"; null for the end of the list.
-  const [requestedReadingId, setRequestedReadingId] = useState<string | null>(null);
+  const [retakenReadingId, setRetakenReadingId] = useState<string | null>(null);
   const laser = useLaserReading({
     isEnabled: editor.isAcceptingInput,
     hasEmptyTarget: isBackToBack,
     onLength: handleLaserLength,
   });
-  const retakenReading = laser.isWaiting
-    ? readings.find(({id}) => id === requestedReadingId)
-    : undefined;
+  const retakenReading = readings.find(({id}) => id === retakenReadingId);
+  // A retake ends with the wait, whether a reading or Cancel ends that.
+  if (retakenReadingId !== null && !laser.isWaiting) {
+    setRetakenReadingId(null);
+  }
 
   function addReading(length: MeasuredLength): void {
     if (readings.length >= LIMITS.readingCount) {
@@ -67,18 +68,18 @@ export function useMeasurementEditor(
     }
   }
 
-  function requestReading(readingId: string | null): void {
-    setRequestedReadingId(readingId);
+  function retakeReading(readingId: string): void {
+    setRetakenReadingId(readingId);
     laser.requestReading();
   }
 
   return {
     ...editor,
-    laser: {...laser, requestReading: () => requestReading(null)},
+    laser,
     isBackToBack,
     setIsBackToBack,
     activeReading: retakenReading ?? readings.at(-1),
     addReading,
-    retakeReading: requestReading,
+    retakeReading,
   };
 }

@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import type {FC} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatSixteenths} from '../../domain/length/formatLength';
 import {
@@ -48,7 +48,7 @@ interface KeypadProps {
   onKeyboardPress: () => void;
 }
 
-export const Keypad: FC<KeypadProps> = ({unitSystem, onEdit, onKeyboardPress}) => {
+export const Keypad = memo<KeypadProps>(({unitSystem, onEdit, onKeyboardPress}) => {
   const {isNarrow, isShort} = useScreenSizeClass();
   const gapStyle = isShort ? styles.shortGap : styles.gap;
   const fractionRows = isNarrow ? NARROW_FRACTION_ROWS : FRACTION_ROWS;
@@ -100,7 +100,7 @@ export const Keypad: FC<KeypadProps> = ({unitSystem, onEdit, onKeyboardPress}) =
       </View>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

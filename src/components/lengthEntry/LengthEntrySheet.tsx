@@ -1,4 +1,4 @@
-import {useContext, useRef, useState, type FC, type ReactNode} from 'react';
+import {useCallback, useContext, useRef, useState, type FC, type ReactNode} from 'react';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {formatLength} from '../../domain/length/formatLength';
 import type {MeasuredLength} from '../../domain/length/measuredLength';
@@ -16,6 +16,7 @@ import {Keypad, type TextEdit} from './Keypad';
 import {LastReadingBanner} from './LastReadingBanner';
 import {LengthField} from './LengthField';
 import {useLengthForm, type LengthFormOptions} from './useLengthForm';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 
 interface LengthEntrySheetProps extends LengthFormOptions {
   title: string;
@@ -65,10 +66,11 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
     label: unit,
   }));
 
-  const handleKeypadEdit = (editText: TextEdit) => {
+  const handleKeypadEdit = useLatestCallback((editText: TextEdit) => {
     form.setText(editText(form.text));
     inputRef.current?.focus();
-  };
+  });
+  const showSystemKeyboard = useCallback(() => setUsesSystemKeyboard(true), []);
 
   const footer =
     form.choices.length > 0 ? (
@@ -145,7 +147,7 @@ export const LengthEntrySheet: FC<LengthEntrySheetProps> = ({
         <Keypad
           unitSystem={getUnitSystem(form.unit)}
           onEdit={handleKeypadEdit}
-          onKeyboardPress={() => setUsesSystemKeyboard(true)}
+          onKeyboardPress={showSystemKeyboard}
         />
       )}
     </SheetBody>

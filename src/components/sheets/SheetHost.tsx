@@ -1,4 +1,4 @@
-import {useEffect, useState, type FC, type ReactNode} from 'react';
+import {useEffect, useMemo, useState, type FC, type ReactNode} from 'react';
 import {Animated, Easing, Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -49,6 +49,7 @@ export const SheetHost: FC<SheetHostProps> = ({onClose, children}) => {
       onClose();
     }
   });
+  const controls = useMemo(() => ({requestClose, setHasUnsavedInput}), [requestClose]);
 
   return (
     <RBSheet
@@ -73,7 +74,7 @@ export const SheetHost: FC<SheetHostProps> = ({onClose, children}) => {
         ],
         draggableIcon: styles.handle,
       }}>
-      <SheetContext value={{requestClose, setHasUnsavedInput}}>
+      <SheetContext value={controls}>
         <View
           onAccessibilityEscape={requestClose}
           style={[styles.content, isConfirmingClose && styles.hidden]}>

@@ -4,20 +4,18 @@ import type {FC} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {IconButton} from '../../components/controls/IconButton';
-import {deleteShape, SHAPE_KINDS} from '../../domain/markup/markupContent';
 import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 import {colors} from '../../theme/colors';
 import {MAX_FONT_SCALE, textVariants} from '../../theme/fonts';
 import {spacing} from '../../theme/metrics';
 import {clampNumber} from '../../utils/clampNumber';
 import {ControlRow} from './ControlRow';
-import {TOOL_DETAILS} from './markupTools';
 import {SelectionActions} from './SelectionActions';
 import {StyleControls} from './StyleControls';
 import {ToolButton} from './ToolButton';
 import type {MarkupEditorState} from './useMarkupEditor';
-
-const TOOLS = ['select', ...SHAPE_KINDS] as const;
+import {ToolPicker} from './ToolPicker';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 
 interface MarkupControlsProps {
   editor: MarkupEditorState;
@@ -26,11 +24,12 @@ interface MarkupControlsProps {
 /** The bottom bar's content. Its height is constant, so the canvas never moves under the finger. */
 export const MarkupControls: FC<MarkupControlsProps> = ({editor}) => {
   const {selectedShape} = editor;
+  const {color, strokeWidth} = selectedShape ?? editor.newShapeStyle;
   const {isNarrow} = useScreenSizeClass();
   const fontScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   // Fits a button whose label wraps to two lines.
   const actionRowHeight = 2 * textVariants.bodyStrong.lineHeight * fontScale + spacing.sm;
-  const openMarkList = () => editor.openSheet({kind: 'marks'});
+  const openMarkList = useLatestCallback(() => editor.openSheet({kind: 'marks'}));
 
   if (editor.isReadOnly) {
     return <Button label="Marks" icon={List} variant="tonal" onPress={openMarkList} />;
@@ -54,22 +53,9 @@ export const MarkupControls: FC<MarkupControlsProps> = ({editor}) => {
         </View>
         {!isNarrow && deleteButton}
       </View>
-      <StyleControls
-        shapeStyle={selectedShape ?? editor.newShapeStyle}
-        onChange={editor.changeStyle}
-      />
+      <StyleControls color={color} strokeWidth={strokeWidth} onChange={editor.changeStyle} />
       <ControlRow trailingButton={isNarrow && deleteButton ? deleteButton : listButton}>
-        <View role="radiogroup" aria-label="Tool" style={styles.tools}>
-          {TOOLS.map(tool => (
-            <ToolButton
-              key={tool}
-              label={TOOL_DETAILS[tool].label}
-              icon={TOOL_DETAILS[tool].icon}
-              isSelected={tool === editor.tool}
-              onPress={() => editor.selectTool(tool)}
-            />
-          ))}
-        </View>
+        <ToolPicker selectedTool={editor.tool} onSelect={editor.selectTool} />
       </ControlRow>
     </View>
   );
@@ -79,5 +65,4 @@ const styles = StyleSheet.create({
   controls: {marginVertical: -spacing.xs},
   actionRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   actions: {flex: 1},
-  tools: {flexDirection: 'row'},
 });

@@ -1,4 +1,4 @@
-import {useState, type FC} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {Touchable} from '../../components/controls/Touchable';
@@ -12,13 +12,12 @@ import {ControlRow} from './ControlRow';
 const WIDTH_NAMES: Record<StrokeWidth, string> = {1: 'Thin', 2: 'Medium', 3: 'Thick'};
 const WIDTH_OPTIONS = STROKE_WIDTHS.map(value => ({value, label: WIDTH_NAMES[value]}));
 
-interface StyleControlsProps {
-  shapeStyle: ShapeStyle;
+interface StyleControlsProps extends ShapeStyle {
   onChange: (changes: Partial<ShapeStyle>) => void;
 }
 
 /** The colors. The stroke widths replace them on request, so that nothing covers the photo. */
-export const StyleControls: FC<StyleControlsProps> = ({shapeStyle, onChange}) => {
+export const StyleControls = memo<StyleControlsProps>(({onChange, ...shapeStyle}) => {
   const [isChoosingWidth, setIsChoosingWidth] = useState(false);
 
   const selectWidth = (strokeWidth: StrokeWidth) => {
@@ -61,7 +60,7 @@ export const StyleControls: FC<StyleControlsProps> = ({shapeStyle, onChange}) =>
       )}
     </ControlRow>
   );
-};
+});
 
 const styles = StyleSheet.create({
   widthButton: {

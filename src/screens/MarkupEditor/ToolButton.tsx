@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {FC} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from '../../components/controls/Touchable';
 import {AppText} from '../../components/text/AppText';
@@ -15,7 +15,7 @@ interface ToolButtonProps {
   onPress: () => void;
 }
 
-export const ToolButton: FC<ToolButtonProps> = ({label, icon: Icon, isSelected, onPress}) => {
+export const ToolButton = memo<ToolButtonProps>(({label, icon: Icon, isSelected, onPress}) => {
   const {isNarrow} = useScreenSizeClass();
   const color = isSelected ? colors.primary : colors.textSecondary;
   return (
@@ -39,7 +39,7 @@ export const ToolButton: FC<ToolButtonProps> = ({label, icon: Icon, isSelected, 
       )}
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -44,7 +44,7 @@ export const RoomPanel: FC<RoomPanelProps> = ({editor}) => {
     <>
       <PanelHeading
         title={describeProgress(room)}
-        subtitle={isReadOnly ? 'Pinch to zoom the plan' : 'Tap a wall for its length or openings'}>
+        subtitle={isReadOnly ? 'Pinch to zoom the plan' : 'Tap a wall to edit it'}>
         {!isReadOnly && isNarrow && <IconButton {...editVerticesAction} />}
         {!isReadOnly && isNarrow && <DevicesChip isCollapsible backdrop="surface" />}
       </PanelHeading>

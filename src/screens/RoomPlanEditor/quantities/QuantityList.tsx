@@ -15,6 +15,7 @@ import type {RoomPlanContent} from '../../../domain/roomPlan/roomPlanContent';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/metrics';
 import {QuantityListRow} from './QuantityListRow';
+import {OrderSummary} from './OrderSummary';
 
 interface QuantityListProps {
   content: RoomPlanContent;
@@ -46,6 +47,7 @@ export const QuantityList: FC<QuantityListProps> = ({content, lengthUnit, onInpu
   }
   return (
     <SheetBody title="Quantities">
+      <OrderSummary rows={rows} />
       <View style={styles.heightPanel}>
         <QuantityListRow row={ceilingHeightRow} onInputPress={onInputPress} />
       </View>

@@ -62,7 +62,7 @@ export const QuantityListRow: FC<QuantityListRowProps> = ({
 };
 
 const styles = StyleSheet.create({
-  row: {paddingVertical: 10},
+  row: {paddingVertical: spacing.sm},
   valueLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 30},
   label: {flex: 1},
   pill: {

@@ -12,7 +12,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export const Screen: FC<ScreenProps> = ({isDark, gradientHeight = 470, children}) => {
+export const Screen: FC<ScreenProps> = ({isDark, gradientHeight = 490, children}) => {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, isDark && styles.darkScreen]}>

@@ -35,6 +35,7 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({
     <>
       <AppText
         role="heading"
+        maxFontSizeMultiplier={1.15}
         variant="heading"
         color={colors.textOnDark}
         numberOfLines={1}

@@ -14,7 +14,7 @@ interface OrderSummaryProps {
 /** The materials to buy. It is hidden from screen readers, since the list repeats it. */
 export const OrderSummary: FC<OrderSummaryProps> = ({rows}) => (
   <View aria-hidden style={styles.panel}>
-    <GradientBackground height={240} />
+    <GradientBackground height={300} />
     {rows
       .filter(({label}) => MATERIAL_LABELS.includes(label))
       .map(({label, value}) => (

@@ -4,10 +4,10 @@ import {selectIsLaserConnected} from '../core/devices.slice';
 import type {LaserReading} from '../domain/device';
 import type {MeasuredLength} from '../domain/length/measuredLength';
 import {useAppSelector} from './useAppStore';
+import {useLatestCallback} from './useLatestCallback';
 import {useOpenDevices} from './useOpenDevices';
 import {useSerialHandler} from './useSerialHandler';
 import {useServices} from './useServices';
-import {useLatestCallback} from './useLatestCallback';
 
 interface LaserReadingOptions {
   /** Readings are received only while this is true and the screen is focused. */

@@ -6,6 +6,7 @@ import type {ItemContent} from '../../domain/item';
 import type {ItemEditor, SheetState} from '../../hooks/editor/useItemEditor';
 import {useLaserStandby} from '../../hooks/editor/useLaserStandby';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/metrics';
 import {showToast} from '../../utils/toasts';
@@ -14,9 +15,8 @@ import {ThumbnailDrawing} from '../drawing/ThumbnailDrawing';
 import {Banner} from '../layout/Banner';
 import {Screen} from '../layout/Screen';
 import {SheetHost} from '../sheets/SheetHost';
-import {SharedEditorSheet} from './SharedEditorSheet';
-import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {EditorHeader} from './EditorHeader';
+import {SharedEditorSheet} from './SharedEditorSheet';
 
 const THUMBNAIL_TIMEOUT_MS = 3000;
 

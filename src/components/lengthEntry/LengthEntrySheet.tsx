@@ -5,6 +5,7 @@ import type {MeasuredLength} from '../../domain/length/measuredLength';
 import {getUnitSystem, METRIC_UNITS, type LengthUnit} from '../../domain/length/units';
 import {useDisplayUnit} from '../../hooks/useDisplayUnit';
 import {useLaserReading} from '../../hooks/useLaserReading';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {Button} from '../controls/Button';
 import {buttonRowStyles} from '../controls/buttonRowStyles';
 import {SegmentedControl} from '../controls/SegmentedControl';
@@ -16,7 +17,6 @@ import {Keypad, type TextEdit} from './Keypad';
 import {LastReadingBanner} from './LastReadingBanner';
 import {LengthField} from './LengthField';
 import {useLengthForm, type LengthFormOptions} from './useLengthForm';
-import {useLatestCallback} from '../../hooks/useLatestCallback';
 
 interface LengthEntrySheetProps extends LengthFormOptions {
   title: string;

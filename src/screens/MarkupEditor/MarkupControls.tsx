@@ -4,6 +4,8 @@ import type {FC} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {IconButton} from '../../components/controls/IconButton';
+import {deleteShape} from '../../domain/markup/markupContent';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {useScreenSizeClass} from '../../hooks/useScreenSizeClass';
 import {colors} from '../../theme/colors';
 import {MAX_FONT_SCALE, textVariants} from '../../theme/fonts';
@@ -13,9 +15,8 @@ import {ControlRow} from './ControlRow';
 import {SelectionActions} from './SelectionActions';
 import {StyleControls} from './StyleControls';
 import {ToolButton} from './ToolButton';
-import type {MarkupEditorState} from './useMarkupEditor';
 import {ToolPicker} from './ToolPicker';
-import {useLatestCallback} from '../../hooks/useLatestCallback';
+import type {MarkupEditorState} from './useMarkupEditor';
 
 interface MarkupControlsProps {
   editor: MarkupEditorState;

@@ -9,10 +9,10 @@ import {
 } from '../../domain/measurement/measurementContent';
 import type {RootScreenProps, ROUTES} from '../../navigation/routes';
 import {LiveValue} from './LiveValue';
+import {MeasurementControls} from './MeasurementControls';
 import {MeasurementSheet} from './MeasurementSheet';
 import {ReadingsCard} from './ReadingsCard';
 import {useMeasurementEditor} from './useMeasurementEditor';
-import {MeasurementControls} from './MeasurementControls';
 
 interface MeasurementEditorProps {
   session: EditorSession<MeasurementContent>;

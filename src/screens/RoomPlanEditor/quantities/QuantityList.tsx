@@ -14,8 +14,8 @@ import type {LengthUnit} from '../../../domain/length/units';
 import type {RoomPlanContent} from '../../../domain/roomPlan/roomPlanContent';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/metrics';
-import {QuantityListRow} from './QuantityListRow';
 import {OrderSummary} from './OrderSummary';
+import {QuantityListRow} from './QuantityListRow';
 
 interface QuantityListProps {
   content: RoomPlanContent;
